@@ -1,0 +1,14 @@
+import { countDaysBetween, type IsoDate } from './dates';
+
+export type ExpiryStatus = 'valid' | 'expiring' | 'expired';
+
+export function getExpiryStatus(
+  expiryDate: IsoDate,
+  today: IsoDate,
+  warnDays: number,
+): ExpiryStatus {
+  if (expiryDate < today) {
+    return 'expired';
+  }
+  return countDaysBetween(today, expiryDate) <= warnDays ? 'expiring' : 'valid';
+}

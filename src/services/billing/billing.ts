@@ -1,0 +1,26 @@
+export type ProductId = 'starter_monthly' | 'starter_yearly';
+
+export interface Product {
+  id: ProductId;
+  /** In units of `currency`, such as 9.9. */
+  price: number;
+  /** ISO 4217 code. */
+  currency: string;
+}
+
+/** Proof of a subscription. Only the server decides what it grants. */
+export interface Purchase {
+  productId: ProductId;
+  receipt: string;
+}
+
+/** Every method rejects when the store is unreachable. */
+export interface Billing {
+  getProducts(): Promise<Product[]>;
+  /** Resolves with null when the user cancels. */
+  purchase(productId: ProductId): Promise<Purchase | null>;
+  /** May ask for the store account. Resolves with null when it has no subscription. */
+  restore(): Promise<Purchase | null>;
+  /** Never prompts. Resolves with null when the device knows no subscription. */
+  currentEntitlement(): Promise<Purchase | null>;
+}
