@@ -14,7 +14,7 @@ class User(AbstractBaseUser):
     USERNAME_FIELD = "id"
 
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     sign_in_code_hash = models.CharField(max_length=64, unique=True)

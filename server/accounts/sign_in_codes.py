@@ -1,4 +1,5 @@
 import hashlib
+import textwrap
 
 from django.conf import settings
 from django.utils.crypto import get_random_string
@@ -10,6 +11,10 @@ CODE_LENGTH = 24
 
 def generate_sign_in_code() -> str:
     return get_random_string(CODE_LENGTH, CROCKFORD_ALPHABET)
+
+
+def format_sign_in_code(code: str) -> str:
+    return "-".join(textwrap.wrap(code, width=4))
 
 
 def hash_sign_in_code(code: str) -> str:

@@ -16,7 +16,7 @@ from dev.databases import create_database_if_missing
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m dev.prepare_database", description=__doc__)
     parser.add_argument("--demo", action="store_true", help="also load the demo register")
-    parser.parse_args()
+    arguments = parser.parse_args()
 
     os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
     try:
@@ -31,6 +31,12 @@ def main() -> None:
 
     django.setup()
     call_command("migrate", verbosity=0)
+    if arguments.demo:
+        # It imports models, which need django.setup().
+        from dev.demo.register import DEMO_SIGN_IN_CODE, load_demo_register
+
+        load_demo_register()
+        print(f"Demo register sign-in code: {DEMO_SIGN_IN_CODE}")
 
 
 if __name__ == "__main__":

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Prefetch, Q, QuerySet
+from django.db.models import Prefetch, Q, QuerySet, prefetch_related_objects
 from django.utils import timezone
 
 from businesses.models import Business
@@ -75,6 +75,7 @@ def select_members(business: Business) -> QuerySet[Member]:
 def fetch_members(members: QuerySet[Member]) -> list[Member]:
     """Evaluate `members` with their `document_history`, in two queries."""
     documents = Document.objects.order_by("-current", "-verified_at")
-    prefetch = Prefetch("documents", documents, to_attr="document_history")
+    rows = list(members)
+    prefetch_related_objects(rows, Prefetch("documents", documents, to_attr="document_history"))
     # A member deleted between the two queries has no documents.
-    return [member for member in members.prefetch_related(prefetch) if member.document_history]
+    return [member for member in rows if member.document_history]

@@ -30,7 +30,7 @@ class SearchSerializer(serializers.Serializer[Any]):
 
 @extend_schema_serializer(component_name="Document")
 class DocumentInputSerializer(DocumentFieldsSerializer):
-    checks = serializers.ListSerializer(child=CheckSerializer(), max_length=MAX_CHECK_COUNT)
+    checks = serializers.ListSerializer[Any](child=CheckSerializer(), max_length=MAX_CHECK_COUNT)
     overriddenFlags = serializers.BooleanField(source="overridden_flags")
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
