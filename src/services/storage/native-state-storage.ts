@@ -27,7 +27,7 @@ async function loadEncryptionKey(secretStorage: KeyValueStorage): Promise<string
 
 /**
  * Stores each item in its own AES-256 MMKV file. A file whose encryption key is lost reads as empty.
- * When the Keychain fails, `setItem` rejects until a `getItem` succeeds, so an app that started
+ * After a Keychain failure, reads and writes reject until the next launch, so an app that started
  * without its state cannot overwrite it.
  */
 export function createNativeStateStorage(secretStorage: KeyValueStorage): KeyValueStorage {
@@ -44,7 +44,6 @@ export function createNativeStateStorage(secretStorage: KeyValueStorage): KeyVal
 
   return {
     async getItem(key) {
-      encryptionKeyRequest = encryptionKeyRequest?.catch(() => loadEncryptionKey(secretStorage));
       const file = await openFile(key);
       return file.getString('value') ?? null;
     },
