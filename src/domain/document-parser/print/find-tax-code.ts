@@ -1,0 +1,78 @@
+import { findTaxCodeProblem, OMOCODE_LETTERS, TAX_CODE_LENGTH } from '../../tax-code';
+import { computeEditDistance } from '../edit-distance';
+import type { Row } from '../layout/row';
+import {
+  convertToCapitals,
+  convertToDigits,
+  convertToLetters,
+  countDigits,
+  listVariants,
+} from '../ocr-confusions';
+
+const DIGIT_INDEXES = [6, 7, 9, 10, 12, 13, 14];
+const MAX_SUBSTITUTIONS = 2;
+const MIN_DIGITS = 4;
+const MONTH_INDEX = 8;
+const TAX_CODE_SHAPE = /^[A-Z]{6}\w\w[A-Z]\w\w[A-Z]\w{3}[A-Z]$/;
+
+/** Lists each run of whole words that is as long as a tax code: OCR may insert spaces. */
+function listWordRuns({ text }: Row): string[] {
+  const words = convertToCapitals(text).match(/\w\S*\w|\w/g) ?? [];
+  return words.flatMap((_, startIndex) => {
+    let run = '';
+    for (let index = startIndex; index < words.length && run.length < TAX_CODE_LENGTH; index++) {
+      run += words[index];
+    }
+    return run.length === TAX_CODE_LENGTH ? [run] : [];
+  });
+}
+
+function convertByPosition(text: string): string {
+  return text.replace(/./g, (character, index) => {
+    if (!DIGIT_INDEXES.includes(index)) {
+      return convertToLetters(character);
+    }
+    return OMOCODE_LETTERS.includes(character) ? character : convertToDigits(character);
+  });
+}
+
+/** An S, L, Q or T in a digit's position is either a misread digit or an omocode letter. */
+function getSubstitute(character: string, index: number): string {
+  if (DIGIT_INDEXES.includes(index)) {
+    return convertToDigits(character);
+  }
+  // Up to the month, the comparison with the other fields would expose a wrong repair.
+  return character === 'H' && index <= MONTH_INDEX ? 'M' : character;
+}
+
+function repairTaxCode(text: string): string | null {
+  const code = convertByPosition(text);
+  const validCodes = listVariants(code, MAX_SUBSTITUTIONS, getSubstitute).filter(
+    variant => findTaxCodeProblem(variant) === null,
+  );
+  return validCodes.length === 1 || validCodes[0] === code ? validCodes[0] : null;
+}
+
+function resemblesTaxCode(text: string): boolean {
+  const code = convertByPosition(text);
+  return (
+    TAX_CODE_SHAPE.test(code) &&
+    countDigits(text) >= MIN_DIGITS &&
+    computeEditDistance(text, code) <= MAX_SUBSTITUTIONS
+  );
+}
+
+/**
+ * Finds the tax code by its shape and check character. A code that no repair makes valid is
+ * returned as it was read, so that the checks flag it.
+ */
+export function findTaxCode(rows: Row[]): string | null {
+  const runs = rows.flatMap(listWordRuns);
+  const validCode = runs.map(repairTaxCode).find(Boolean);
+  return validCode ?? runs.filter(resemblesTaxCode).map(convertByPosition).at(0) ?? null;
+}
+
+/** Reads a provisional or incomplete code, which only its label identifies. */
+export function parseLabelledTaxCode({ text }: Row): string | null {
+  return convertToCapitals(text).match(/^(?:\d{11}|[A-Z]{5,7}\d\w{7,10})$/)?.[0] ?? null;
+}

@@ -1,0 +1,66 @@
+import type { DocumentFields } from '../../document';
+import { findDates } from './find-dates';
+import { findTaxCode, parseLabelledTaxCode } from './find-tax-code';
+import { findValue, type LabelledRow } from './find-values';
+import type { LabelKind } from './label-phrases';
+import {
+  parseDate,
+  parseDocumentNumber,
+  parseExpiryDate,
+  parseName,
+  parseNationality,
+  parsePlace,
+  parseSex,
+} from './parse-values';
+
+type PrintedDates = Pick<DocumentFields, 'birthDate' | 'issueDate' | 'expiryDate'>;
+
+function hasLabel({ labels }: LabelledRow, kind: LabelKind): boolean {
+  return labels.some(label => label.kind === kind);
+}
+
+/** When a side shows exactly three dates, their order identifies those whose label was not read. */
+function readDates(rows: LabelledRow[]): PrintedDates {
+  const labelledDates = [
+    findValue(rows, 'birthPlaceAndDate', parseDate) ?? findValue(rows, 'birthDate', parseDate),
+    findValue(rows, 'issueDate', parseDate),
+    findValue(rows, 'expiryDate', parseExpiryDate),
+  ];
+  const allDates = rows.flatMap(row => findDates(row.text).map(match => match.date)).sort();
+  const isOrderUsable =
+    allDates.length === 3 &&
+    labelledDates.every((date, index) => !date || date === allDates[index]);
+  const [birthDate, issueDate, expiryDate] = isOrderUsable ? allDates : labelledDates;
+  return { birthDate, issueDate, expiryDate };
+}
+
+/** The label of the parents' names contains the labels of the holder's. */
+function readName(rows: LabelledRow[], kind: 'surname' | 'givenNames'): string | null {
+  const parentsRow = rows.find(row => hasLabel(row, 'parents'));
+  const holderRows = parentsRow ? rows.filter(row => row.centerY < parentsRow.centerY) : rows;
+  return findValue(holderRows, kind, parseName);
+}
+
+/** Reads the values that one side prints outside its MRZ. Text is returned in upper case. */
+export function readPrintedFields(rows: LabelledRow[]): DocumentFields {
+  return {
+    surname: readName(rows, 'surname'),
+    givenNames: readName(rows, 'givenNames'),
+    birthPlace:
+      findValue(rows, 'birthPlaceAndDate', parsePlace) ?? findValue(rows, 'birthPlace', parsePlace),
+    sex: findValue(rows, 'sex', parseSex),
+    taxCode: findTaxCode(rows) ?? findValue(rows, 'taxCode', parseLabelledTaxCode),
+    nationality: findValue(rows, 'nationality', parseNationality),
+    documentNumber: findValue(rows, 'documentNumber', parseDocumentNumber),
+    issuingCountry: rows.some(row => hasLabel(row, 'italianIssuer')) ? 'ITA' : null,
+    ...readDates(rows),
+  };
+}
+
+/** Many cards print their number without a label, in larger type than any other code. */
+export function findUnlabelledNumber(rows: LabelledRow[]): string | null {
+  const [tallestRow] = rows
+    .filter(row => row.labels.at(-1)?.end !== row.text.length && parseDocumentNumber(row))
+    .sort((first, second) => second.height - first.height);
+  return tallestRow ? parseDocumentNumber(tallestRow) : null;
+}

@@ -1,0 +1,125 @@
+import { listTaxCodeMismatches } from '../../tax-code';
+import { foldName } from '../../text';
+import { computeEditDistance } from '../edit-distance';
+import type { MrzSegments } from '../mrz/mrz-segments';
+import { listNameSplits, type NameSplit } from '../mrz/split-names';
+import { FILLER_LOOKALIKES } from '../ocr-confusions';
+import { mergeSpelling } from './merge-spelling';
+import type { Resolution } from './resolution';
+
+type NameField = 'surname' | 'givenNames';
+
+interface NameSources {
+  printed: Record<NameField, string | null>;
+  mrz: MrzSegments;
+  /** Null unless the code is valid. */
+  taxCode: string | null;
+}
+
+const NAME_FIELDS: NameField[] = ['surname', 'givenNames'];
+
+/** Names further apart than this are different names, not two readings of one. */
+const MAX_MISREAD_DISTANCE = 2;
+
+/** In units of one edit between the MRZ and the print. */
+const SPLIT_COSTS = { taxCodeMismatch: 1.5, separatorLength: 0.3, letterTakenForFiller: 0.1 };
+
+function contradictsTaxCode(field: NameField, name: string, taxCode: string | null): boolean {
+  return taxCode !== null && listTaxCodeMismatches(taxCode, { [field]: name }).length > 0;
+}
+
+function isCut(field: NameField, split: NameSplit): boolean {
+  return split.isTruncated && (field === 'givenNames' || split.givenNames === '');
+}
+
+function computeDistance(field: NameField, split: NameSplit, printedName: string): number {
+  return mergeSpelling(printedName, split[field], isCut(field, split)) === null
+    ? computeEditDistance(foldName(printedName), foldName(split[field]))
+    : 0;
+}
+
+function computeSplitCost(split: NameSplit, { printed, mrz, taxCode }: NameSources): number {
+  let cost = split.separator.length === 2 ? 0 : SPLIT_COSTS.separatorLength;
+  for (const letter of (split.separator + split.trimmedText).replace(/</g, '')) {
+    // Few names end in K, so a K is more likely a filler once the zone shows that fault.
+    const isLikelyFiller = letter === 'K' && mrz.misreadFillers.includes('K');
+    cost += (isLikelyFiller ? -1 : 1) * SPLIT_COSTS.letterTakenForFiller;
+  }
+  for (const field of NAME_FIELDS) {
+    const printedName = printed[field];
+    if (printedName) {
+      cost += Math.min(computeDistance(field, split, printedName), MAX_MISREAD_DISTANCE + 1);
+    }
+    if (contradictsTaxCode(field, split[field], taxCode)) {
+      cost += SPLIT_COSTS.taxCodeMismatch;
+    }
+  }
+  return cost;
+}
+
+/** With no print to confirm it, a letter that resembles a filler may be one. */
+function isAmbiguous(field: NameField, split: NameSplit, { misreadFillers }: MrzSegments): boolean {
+  const wasRepaired =
+    split.separator !== '<<' || (field === 'givenNames' && split.trimmedText !== '');
+  const hasLookalike = [...split[field].slice(1)].some(letter =>
+    FILLER_LOOKALIKES.includes(letter),
+  );
+  return wasRepaired || isCut(field, split) || (hasLookalike && misreadFillers !== '');
+}
+
+/** DANIEL against DANIELE<< is a misread filler or a cut print. Other misread fillers decide. */
+function mayHaveLostLetters(split: NameSplit, { misreadFillers }: MrzSegments): boolean {
+  const letter = split.trimmedText.match(/^[A-Z]/)?.[0];
+  if (!letter) {
+    return false;
+  }
+  return letter === 'K' ? misreadFillers === '' : !misreadFillers.includes(letter);
+}
+
+function resolveName(
+  field: NameField,
+  split: NameSplit,
+  { printed, mrz, taxCode }: NameSources,
+): Resolution<string> {
+  const printedName = printed[field];
+  const mrzName = split[field].replace(/</g, ' ').trim();
+  if (!printedName) {
+    return { value: mrzName, isUncertain: isAmbiguous(field, split, mrz) };
+  }
+  const mergedName = mergeSpelling(printedName, split[field], isCut(field, split));
+  if (mergedName !== null) {
+    return {
+      value: mergedName,
+      isUncertain: field === 'givenNames' && mayHaveLostLetters(split, mrz),
+    };
+  }
+  const distance = computeDistance(field, split, printedName);
+  const isPrintContradicted = contradictsTaxCode(field, printedName, taxCode);
+  const isMrzContradicted = contradictsTaxCode(field, mrzName, taxCode);
+  const isPrintPreferred = !mrzName || (distance <= MAX_MISREAD_DISTANCE && !isPrintContradicted);
+  return {
+    value: isPrintPreferred ? printedName : mrzName,
+    // The tax code settles a difference of one letter when it agrees with exactly one source.
+    isUncertain: distance !== 1 || isPrintContradicted === isMrzContradicted,
+  };
+}
+
+/** Chooses the interpretation of the MRZ names that fits the print and the tax code best. */
+export function resolveNames(sources: NameSources): Record<NameField, Resolution<string>> {
+  const { printed, mrz } = sources;
+  if (mrz.names === '') {
+    return {
+      surname: { value: printed.surname, isUncertain: true },
+      givenNames: { value: printed.givenNames, isUncertain: true },
+    };
+  }
+  const [{ split }] = listNameSplits(mrz)
+    .map(candidate => ({ split: candidate, cost: computeSplitCost(candidate, sources) }))
+    .sort((first, second) => first.cost - second.cost);
+  const surname = resolveName('surname', split, sources);
+  const givenNames = resolveName('givenNames', split, sources);
+  // Some issuers put a single name in the given names; the register needs it as the surname.
+  return surname.value === ''
+    ? { surname: givenNames, givenNames: surname }
+    : { surname, givenNames };
+}
