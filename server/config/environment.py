@@ -1,4 +1,5 @@
 from typing import Any
+from urllib.parse import urlsplit
 
 import environ
 from django.core.exceptions import ImproperlyConfigured
@@ -21,11 +22,12 @@ def get_required_variable(name: str, *, min_length: int = 1) -> str:
 
 
 def build_database_settings(database_url: str) -> dict[str, Any]:
-    database: dict[str, Any] = env.db_url_config(database_url)
-    if database.get("ENGINE") != "django.db.backends.postgresql" or not database["NAME"]:
+    url = urlsplit(database_url)
+    if url.scheme not in ("postgresql", "postgres") or not url.path.strip("/"):
         raise ImproperlyConfigured(
             "DATABASE_URL must have the form postgresql://user:password@host:port/database."
         )
+    database: dict[str, Any] = env.db_url_config(database_url)
     database["CONN_HEALTH_CHECKS"] = True
     database["OPTIONS"] = {
         "connect_timeout": DATABASE_TIMEOUT_SECONDS,
