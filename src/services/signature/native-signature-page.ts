@@ -1,4 +1,4 @@
-/** The server refuses a larger signature. */
+/** Well within the server's limits for a signature. */
 const MAX_WIDTH_PIXELS = 2000;
 const MAX_HEIGHT_PIXELS = 1000;
 
