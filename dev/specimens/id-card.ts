@@ -1,6 +1,6 @@
 import moment from 'moment';
 import type { IsoDate } from '../../src/domain/dates';
-import { buildTd1Lines } from './mrz';
+import { buildMrzRows } from '../../test/support/documents/mrz-rows';
 import type { SpecimenFields } from './specimens';
 import { drawField, drawMrz, drawPage, drawPortrait, drawText } from './svg';
 
@@ -62,7 +62,7 @@ export function drawCardBack(fields: SpecimenFields): string {
       drawBarcode(),
       drawText(1200, 602, 'stamp', 'SPECIMEN'),
       '<rect y="700" width="100%" height="100%" fill="#f7faf9"/>',
-      drawMrz(796, 62, buildTd1Lines(fields)),
+      drawMrz(796, 62, buildMrzRows('TD1', fields)),
     ],
   );
 }

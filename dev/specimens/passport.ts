@@ -1,6 +1,6 @@
 import moment from 'moment';
 import type { IsoDate } from '../../src/domain/dates';
-import { buildTd3Lines } from './mrz';
+import { buildMrzRows } from '../../test/support/documents/mrz-rows';
 import type { SpecimenFields } from './specimens';
 import { drawField, drawMrz, drawPage, drawPortrait, drawText } from './svg';
 
@@ -37,7 +37,7 @@ export function drawPassportPage(fields: SpecimenFields): string {
       drawField(520, 730, ['Data di rilascio. Date of issue. Date de délivrance. (7)'], issueDate),
       drawField(520, 828, ["Data di scadenza. Date of expiry. Date d'expiration. (8)"], expiryDate),
       '<rect y="908" width="100%" height="100%" fill="#f8f7ea"/>',
-      drawMrz(990, 44, buildTd3Lines(fields)),
+      drawMrz(990, 44, buildMrzRows('TD3', fields)),
     ],
   );
 }

@@ -7,7 +7,7 @@ const TEXT_STYLES = {
   title: 'font: 54px NotoSans-Bold; fill: #1b2f6b',
   subtitle: 'font: 38px NotoSans-Medium; fill: #1b2f6b',
   label: 'font: 27px NotoSans-Medium; fill: #222',
-  value: 'font: 38px NotoSans-Medium; word-spacing: 8px',
+  value: 'font: 38px NotoSans-Medium; word-spacing: 12px; font-kerning: none',
   number: 'font: 54px NotoSans-Medium',
   stamp: 'font: 60px NotoSans-Bold; fill: #b3124f',
 };

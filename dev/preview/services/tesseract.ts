@@ -19,8 +19,10 @@ async function startWorker(): Promise<Worker> {
     user_defined_dpi: '300',
     // With learning enabled, a result depends on the photos that were read before it.
     classify_enable_learning: '0',
+    // Chopping splits the M of OCR-B into three characters.
+    chop_enable: '0',
     // The minimum ratio of a space to a gap between letters. The default, 1.5, splits words.
-    tosp_min_sane_kn_sp: '2.8',
+    tosp_min_sane_kn_sp: '4',
   });
   return worker;
 }
