@@ -31,7 +31,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['server/', 'build/', 'coverage/', 'src/services/api/schema.ts'],
+  ignorePatterns: ['server/', 'build/', 'coverage/', 'src/types/schema.ts'],
   settings: {
     'import/resolver': { typescript: true },
     'import/ignore': ['node_modules'],
@@ -44,7 +44,7 @@ module.exports = {
       {
         zones: [
           { target: ['./src', './App.tsx', './index.js'], from: ['./dev', './test', './e2e'] },
-          { target: './src/domain', from: './src', except: ['./domain'] },
+          { target: './src/domain', from: './src', except: ['./domain', './types'] },
           { target: './src/services', from: ['./src/redux', './src/hooks', ...UI_LAYERS] },
           { target: './src/redux', from: ['./src/hooks', ...UI_LAYERS] },
           { target: ['./src/hooks', './src/components'], from: './src/screens' },

@@ -1,8 +1,11 @@
+import type { Member, MemberDocument } from '../types/api';
 import type { IsoDate } from './dates';
 
-export type DocumentType = 'id_card' | 'passport';
+export type DocumentType = MemberDocument['type'];
+export const DOCUMENT_TYPES: DocumentType[] = ['id_card', 'passport'];
 
-export type Sex = 'M' | 'F' | 'X';
+export type Sex = Member['sex'];
+export const SEXES: Sex[] = ['M', 'F', 'X'];
 
 /** The values that an identity document states. A value that was not read is null. */
 export interface DocumentFields {
@@ -35,20 +38,7 @@ export interface DocumentReading {
   uncertainFields: FieldName[];
 }
 
-export type CheckCode =
-  | 'expired'
-  | 'expiring'
-  | 'taxcode_mismatch'
-  | 'taxcode_invalid'
-  | 'mrz_checksum'
-  | 'underage'
-  | 'unreadable_field';
-
-export type CheckResult = 'pass' | 'warn' | 'fail';
-
-export interface Check {
-  code: CheckCode;
-  result: CheckResult;
-  /** Language-neutral: a date, a reason code or comma-separated field names. */
-  detail: string;
-}
+/** `detail` is language-neutral: a date, a reason code or comma-separated field names. */
+export type Check = MemberDocument['checks'][number];
+export type CheckCode = Check['code'];
+export type CheckResult = Check['result'];
