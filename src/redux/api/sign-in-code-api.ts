@@ -1,0 +1,29 @@
+import { signInCodeReplaced } from '../session-actions';
+import { baseApi, captureApiResult, getDependencies } from './base-api';
+
+const signInCodeApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getSignInCode: build.query<string | undefined, void>({
+      queryFn: (_, queryApi) =>
+        captureApiResult(getDependencies(queryApi).apiClient.getSignInCode()),
+      providesTags: ['SignInCode'],
+    }),
+
+    replaceSignInCode: build.mutation<null, void>({
+      queryFn(_, queryApi) {
+        const { apiClient } = getDependencies(queryApi);
+        async function replaceCode(): Promise<null> {
+          await apiClient.storeReplacementCode();
+          queryApi.dispatch(signInCodeReplaced());
+          // This signs in with the new code. If it fails, the next request signs in instead.
+          await apiClient.getAccessToken();
+          return null;
+        }
+        return captureApiResult(replaceCode());
+      },
+      invalidatesTags: ['SignInCode'],
+    }),
+  }),
+});
+
+export const { useGetSignInCodeQuery, useReplaceSignInCodeMutation } = signInCodeApi;

@@ -1,0 +1,31 @@
+import { isAxiosError, isCancel } from 'axios';
+import type { ErrorResponse } from '../../types/api';
+
+/** `offline` covers network failures, timeouts and 5xx responses. */
+export type ApiErrorCode = ErrorResponse['code'] | 'offline' | 'unexpected';
+
+/** A plain object, because Redux actions carry it. */
+export interface ApiError {
+  code: ApiErrorCode;
+  memberId?: string;
+}
+
+export class MissingCredentialsError extends Error {
+  constructor() {
+    super('secretStorage holds no credentials.');
+  }
+}
+
+export function parseApiError(error: unknown): ApiError {
+  if (error instanceof MissingCredentialsError) {
+    return { code: 'invalid_sign_in_code' };
+  }
+  if (isCancel(error) || !isAxiosError<Partial<ErrorResponse> | undefined>(error)) {
+    return { code: 'unexpected' };
+  }
+  if (!error.response || error.response.status >= 500) {
+    return { code: 'offline' };
+  }
+  const { data } = error.response;
+  return { code: data?.code ?? 'unexpected', memberId: data?.memberId };
+}
