@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../themes/themes';
+
+export function Divider(): ReactElement {
+  const colors = useColors();
+  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1 },
+});

@@ -1,0 +1,16 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** Covers its parent just after mounting, so the second tap of a double tap hits no new control. */
+export function DoubleTapGuard(): ReactElement | null {
+  const [isActive, setIsActive] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}

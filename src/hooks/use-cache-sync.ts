@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { useGetEntitlementQuery } from '../redux/api/entitlement-api';
+import { useListMembersQuery } from '../redux/api/members-api';
+import { useStoreDispatch, useStoreSelector } from '../redux/hooks';
+import { selectToday } from '../redux/selectors';
+import { connectionLost } from '../redux/slices/connection-slice';
+import { refreshCache, startLiveUpdates } from '../redux/thunks/sync';
+import { useIsForeground } from './use-is-foreground';
+import { useServices } from './use-services';
+
+/** Keeps the cache current: on launch, foreground, midnight, reconnection and live events. */
+export function useCacheSync(): void {
+  const dispatch = useStoreDispatch();
+  const { network } = useServices();
+  const isForeground = useIsForeground();
+  const today = useStoreSelector(selectToday);
+  useListMembersQuery();
+  useGetEntitlementQuery();
+
+  useEffect(() => {
+    if (isForeground) {
+      dispatch(refreshCache());
+    }
+  }, [dispatch, isForeground, today]);
+
+  useEffect(
+    () => (isForeground ? dispatch(startLiveUpdates()) : undefined),
+    [dispatch, isForeground],
+  );
+
+  useEffect(
+    () =>
+      network.subscribeToConnection(isConnected => {
+        if (isConnected) {
+          dispatch(refreshCache());
+        } else {
+          dispatch(connectionLost());
+        }
+      }),
+    [dispatch, network],
+  );
+}

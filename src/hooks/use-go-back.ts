@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
+/** Does nothing once the screen has lost focus, so a double tap or a late response pops no other. */
+export function useGoBack(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+}

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { useSubmitPurchaseMutation } from '../redux/api/entitlement-api';
+import { useStoreSelector } from '../redux/hooks';
+import { selectIsOffline } from '../redux/selectors';
+import { useIsForeground } from './use-is-foreground';
+import { useServices } from './use-services';
+
+/** Records store renewals, and any purchase that did not reach the server. */
+export function usePurchaseSync(): void {
+  const { billing } = useServices();
+  const [submitPurchase] = useSubmitPurchaseMutation();
+  const isForeground = useIsForeground();
+  const isOffline = useStoreSelector(selectIsOffline);
+
+  useEffect(() => {
+    async function syncPurchase(): Promise<void> {
+      // An unreachable store leaves the entitlement as it is.
+      const purchase = await billing.currentEntitlement().catch(() => null);
+      if (purchase) {
+        submitPurchase(purchase);
+      }
+    }
+    if (isForeground && !isOffline) {
+      syncPurchase();
+    }
+  }, [billing, isForeground, isOffline, submitPurchase]);
+}

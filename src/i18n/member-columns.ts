@@ -1,0 +1,59 @@
+import type { TFunction } from 'i18next';
+import { getCountryName } from '../domain/countries';
+import { formatDate, formatInstantDate } from '../domain/date-text';
+import type { Member, MemberDocument } from '../types/api';
+import { formatExpiryDate } from './describe-expiry';
+import type { Language } from './languages';
+
+/** A labelled value of the CSV export and of a member's shared data. */
+export interface Column<Source> {
+  label: string;
+  getValue(source: Source): string;
+  isCode?: boolean;
+}
+
+export function listPersonColumns(t: TFunction, language: Language): Column<Member>[] {
+  return [
+    { label: t('fields.surname'), getValue: member => member.surname },
+    { label: t('fields.givenNames'), getValue: member => member.givenNames },
+    { label: t('fields.birthDate'), getValue: member => formatDate(member.birthDate) },
+    { label: t('fields.birthPlace'), getValue: member => member.birthPlace },
+    { label: t('fields.sex'), getValue: member => member.sex },
+    { label: t('fields.taxCode'), getValue: member => member.taxCode ?? '', isCode: true },
+    {
+      label: t('fields.nationality'),
+      getValue: member => getCountryName(member.nationality, language),
+    },
+    { label: t('fields.guardianName'), getValue: member => member.guardianName },
+  ];
+}
+
+export function listDocumentColumns(t: TFunction, language: Language): Column<MemberDocument>[] {
+  return [
+    { label: t('fields.documentType'), getValue: ({ type }) => t(`documentTypes.${type}`) },
+    { label: t('fields.documentNumber'), getValue: ({ number }) => number, isCode: true },
+    {
+      label: t('fields.issuingCountry'),
+      getValue: ({ issuingCountry }) => getCountryName(issuingCountry, language),
+    },
+    {
+      label: t('fields.issueDate'),
+      getValue: ({ issueDate }) => (issueDate ? formatDate(issueDate) : ''),
+    },
+    {
+      label: t('fields.expiryDate'),
+      getValue: ({ expiryDate }) => formatExpiryDate(t, expiryDate),
+    },
+  ];
+}
+
+export function listEnrolmentColumns(t: TFunction): Column<Member>[] {
+  return [
+    { label: t('member.enrolledOn'), getValue: member => formatInstantDate(member.createdAt) },
+    {
+      label: t('export.acknowledgedOn'),
+      getValue: ({ consent }) => formatInstantDate(consent.acknowledgedAt),
+    },
+    { label: t('export.noticeVersion'), getValue: ({ consent }) => String(consent.noticeVersion) },
+  ];
+}
