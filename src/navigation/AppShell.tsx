@@ -1,0 +1,50 @@
+import { NavigationContainer, ThemeProvider } from '@react-navigation/native';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, useColorScheme } from 'react-native';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { ToastHost } from '../components/feedback/ToastHost';
+import { SheetProvider } from '../components/sheets/SheetProvider';
+import { useClock } from '../hooks/use-clock';
+import { useServices } from '../hooks/use-services';
+import { createI18n } from '../i18n/create-i18n';
+import { resolveLanguage } from '../i18n/languages';
+import { useStoreSelector } from '../redux/hooks';
+import { CrashScreen } from '../screens/CrashScreen';
+import { THEMES } from '../themes/themes';
+import { RootNavigator } from './RootNavigator';
+
+/** Applies the language and the theme to everything that the app draws. */
+export function AppShell(): ReactElement {
+  const { device, sharing } = useServices();
+  const preferences = useStoreSelector(state => state.preferences);
+  const isSignedIn = useStoreSelector(state => state.session.isSignedIn);
+  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const theme = THEMES[preferences.appearance === 'system' ? systemScheme : preferences.appearance];
+  const language = resolveLanguage(preferences.language, device.getLanguageCodes());
+  const i18n = useMemo(() => createI18n(language), [language]);
+  useClock();
+
+  useEffect(() => {
+    device.hideSplashScreen();
+    // The app that received an export has finished reading it by the next launch.
+    sharing.removeSharedFiles();
+  }, [device, sharing]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider value={theme}>
+        <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+        <ErrorBoundary Fallback={CrashScreen}>
+          {/* The key removes every open screen and sheet when the session starts or ends. */}
+          <NavigationContainer key={String(isSignedIn)} theme={theme}>
+            <SheetProvider>
+              <RootNavigator />
+            </SheetProvider>
+          </NavigationContainer>
+        </ErrorBoundary>
+        <ToastHost />
+      </ThemeProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,59 @@
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { IconDisc } from '../../components/feedback/IconDisc';
+import { IdCardIllustration } from '../../components/illustrations/IdCardIllustration';
+import { MemberLoadGate } from '../../components/members/MemberLoadGate';
+import { SPACING } from '../../constants/layout';
+import { isQueryTooShort } from '../../domain/search';
+
+interface RegisterEmptyStateProps {
+  query: string;
+}
+
+const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 660;
+
+export function RegisterEmptyState({ query }: RegisterEmptyStateProps): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+
+  if (query === '') {
+    const illustration = height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && (
+      <View style={styles.card}>
+        <IdCardIllustration side="front" width={190} />
+      </View>
+    );
+    return (
+      <MemberLoadGate>
+        <EmptyState
+          illustration={illustration}
+          title={t('register.emptyTitle')}
+          message={t('register.emptyMessage')}
+        />
+      </MemberLoadGate>
+    );
+  }
+  if (isQueryTooShort(query)) {
+    return (
+      <EmptyState
+        illustration={<IconDisc icon={Search} tone="success" size={72} />}
+        title={t('register.shortQueryTitle')}
+        message={t('register.shortQueryMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration={<IconDisc icon={SearchX} tone="warning" size={72} />}
+      title={t('register.noMatchTitle')}
+      message={t('register.noMatchMessage')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.sm, transform: [{ rotate: '-6deg' }] },
+});
