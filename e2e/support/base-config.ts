@@ -27,6 +27,7 @@ const outDirOption = `--outDir "${path.join(BUILD_DIRECTORY, 'preview')}"`;
 export const baseConfig: PlaywrightTestConfig = {
   outputDir: path.join(BUILD_DIRECTORY, 'results'),
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // Text recognition takes seconds for each photo on a busy machine.
