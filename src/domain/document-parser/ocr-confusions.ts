@@ -45,25 +45,3 @@ export function foldLookalikes(text: string): string {
 export function countDigits(text: string): number {
   return text.replace(/\D/g, '').length;
 }
-
-/** Lists `text` and every text that replaces at most `maxSubstitutions` of its characters. */
-export function listVariants(
-  text: string,
-  maxSubstitutions: number,
-  getSubstitute: (character: string, index: number) => string,
-): string[] {
-  let variants = [{ text, substitutionCount: 0 }];
-  text.split('').forEach((character, index) => {
-    const substitute = getSubstitute(character, index);
-    if (substitute !== character) {
-      const newVariants = variants
-        .filter(variant => variant.substitutionCount < maxSubstitutions)
-        .map(variant => ({
-          text: variant.text.slice(0, index) + substitute + variant.text.slice(index + 1),
-          substitutionCount: variant.substitutionCount + 1,
-        }));
-      variants = [...variants, ...newVariants];
-    }
-  });
-  return variants.map(variant => variant.text);
-}

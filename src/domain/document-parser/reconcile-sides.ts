@@ -73,10 +73,10 @@ function reconcileWithoutMrz(printed: DocumentFields, number: PrintedNumber): Re
 function reconcileWithMrz(
   printed: DocumentFields,
   number: PrintedNumber,
-  segments: MrzSegments,
+  scannedMrz: MrzSegments,
   today: IsoDate,
 ): Reconciliation {
-  const mrz = repairMrz(segments, { ...printed, documentNumber: number.value });
+  const mrz = repairMrz(scannedMrz, { ...printed, documentNumber: number.value });
   const { isValid, invalidFields } = verifyMrz(mrz);
   const resolveDate = (
     field: 'birthDate' | 'expiryDate',
@@ -95,7 +95,7 @@ function reconcileWithMrz(
     birthDate: resolveDate('birthDate', decodeBirthDate(mrz.birthDate, today)),
     sex: resolveSources(decodeSex(mrz.sex), printed.sex),
     nationality: resolveSources(decodeState(mrz.nationality), printed.nationality),
-    documentNumber: resolveNumber(mrz, number),
+    documentNumber: resolveNumber(scannedMrz, mrz, number),
     issuingCountry: resolveSources(decodeState(mrz.issuingState), printed.issuingCountry),
     expiryDate: resolveDate('expiryDate', decodeExpiryDate(mrz.expiryDate, today)),
   });

@@ -8,20 +8,21 @@ const ALIGNMENT_TOLERANCE = 0.3;
 
 /** Keeps an accidental alignment from outscoring a nearly upright document. */
 const PENALTY_PER_TILT_DEGREE = 0.05;
-const UPSIDE_DOWN_WEIGHT = 0.6;
+const UPSIDE_DOWN_PENALTY = 2.5;
 
 const MIN_HEIGHT_PER_CHARACTER_WIDTH = 1.3;
 
 function rotateLines(lines: OcrLine[], degrees: number): Row[] {
   const cos = Math.cos((degrees * Math.PI) / 180);
   const sin = Math.sin((degrees * Math.PI) / 180);
+  const [absoluteCos, absoluteSin] = [Math.abs(cos), Math.abs(sin)];
   const determinant = cos * cos - sin * sin;
   return lines.map(({ text, box }) => {
     const x = box.x + box.width / 2;
     const y = box.y + box.height / 2;
     // The size of the rotated rectangle whose bounding box is `box`.
-    const width = (box.width * Math.abs(cos) - box.height * Math.abs(sin)) / determinant;
-    const height = (box.height * Math.abs(cos) - box.width * Math.abs(sin)) / determinant;
+    const width = (box.width * absoluteCos - box.height * absoluteSin) / determinant;
+    const height = (box.height * absoluteCos - box.width * absoluteSin) / determinant;
     // On a long line, a small error in `degrees` makes `height` far too small.
     const minHeight = Math.min(
       (MIN_HEIGHT_PER_CHARACTER_WIDTH * width) / text.length,
@@ -59,10 +60,10 @@ function isSideways(lines: OcrLine[]): boolean {
 export function deskewLines(lines: OcrLine[]): Row[] {
   let best = { rows: [] as Row[], score: -Infinity };
   for (const orientation of isSideways(lines) ? [90, 270] : [0, 180]) {
-    const weight = orientation === 180 ? UPSIDE_DOWN_WEIGHT : 1;
+    const penalty = orientation === 180 ? UPSIDE_DOWN_PENALTY : 0;
     for (let tilt = -MAX_TILT_DEGREES; tilt <= MAX_TILT_DEGREES; tilt++) {
       const rows = rotateLines(lines, orientation + tilt);
-      const score = weight * scoreLeftAlignment(rows) - PENALTY_PER_TILT_DEGREE * Math.abs(tilt);
+      const score = scoreLeftAlignment(rows) - penalty - PENALTY_PER_TILT_DEGREE * Math.abs(tilt);
       if (score > best.score) {
         best = { rows, score };
       }

@@ -1,6 +1,7 @@
 import { parseCountryCode } from '../../countries';
 import { buildIsoDate, NO_EXPIRY_DATE, type IsoDate } from '../../dates';
 import type { DocumentType, Sex } from '../../document';
+import { parseItalianNumber } from '../document-number';
 import { convertToLetters, FILLER_LOOKALIKES } from '../ocr-confusions';
 import type { MrzSegments } from './mrz-segments';
 
@@ -46,4 +47,11 @@ export function decodeState(text: string): string | null {
 
 export function getDocumentType({ format }: MrzSegments): DocumentType {
   return format === 'TD3' ? 'passport' : 'id_card';
+}
+
+/** Returns null unless the zone is Italian and its number fits the national format. */
+export function getItalianNumber(segments: MrzSegments): string | null {
+  return decodeState(segments.issuingState) === 'ITA'
+    ? parseItalianNumber(segments.documentNumber, getDocumentType(segments))
+    : null;
 }

@@ -17,17 +17,19 @@ const MIN_DATE_ROW_DIGITS = 5;
 
 const DIGIT = `[${DIGIT_LOOKALIKES}<]`;
 const FILLER = `[<${FILLER_LOOKALIKES}]`;
-const DATES = `${DIGIT}{7}[A-Z<]${DIGIT}{7}`;
+const DATE = `${DIGIT}{6}[${DIGIT_LOOKALIKES}]`;
+const SEX = '[^0-9OI]';
+const DATES = DATE + SEX + DATE;
 const STATE = `(?!\\d{3})[A-Z0-9]{3}|D${FILLER}{1,2}`;
 const NUMBER = `.{9}|[A-Z0-9]{5,8}<?`;
 
-const TD1_NUMBER_ROW = new RegExp(`^[ACI1L].(${STATE})(${NUMBER})(${DIGIT}|${FILLER})(.*)$`);
-const TD1_DATE_ROW = new RegExp(`^(${DATES})(${STATE})(.*)$`);
+const TD1_NUMBER_ROW = new RegExp(`^[ACI1L<].(${STATE})(${NUMBER})(${DIGIT}|${FILLER})(.*)$`);
+const TD1_DATE_ROW = new RegExp(`^(${DATES})(${STATE}|[A-Z]{2}<)(.*)$`);
 const TWO_ROW_NAME_ROW = new RegExp(`^([PACI1L]).(${STATE})(.*)$`);
 const TWO_ROW_DATE_ROW = new RegExp(`^(${NUMBER})(${DIGIT})(${STATE})(${DATES})(.*)$`);
 
 const FILLER_SYMBOLS = /[«‹≤([{>»]/g;
-const PADDING = new RegExp(`(?:<<<|\\d<)${FILLER}*(?=.{0,2}$)`);
+const PADDING = new RegExp(`(?:<<${FILLER}?<|KKK|\\d<)${FILLER}*(?=.{0,2}$)`);
 
 function normalizeRow(text: string): string {
   return convertToCapitals(text)
@@ -96,7 +98,7 @@ function splitThreeRows([numberRow, dateRow, nameRow]: string[]): RawSegments | 
 
 function splitTwoRows([nameRow, dateRow]: string[]): RawSegments | null {
   const dateMatch = dateRow.match(TWO_ROW_DATE_ROW);
-  if (!dateMatch || TD1_DATE_ROW.test(dateRow)) {
+  if (!dateMatch) {
     return null;
   }
   const [, documentNumber, checkDigit, nationality, dates, tail] = dateMatch;

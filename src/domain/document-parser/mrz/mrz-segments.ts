@@ -25,9 +25,13 @@ export interface MrzSegments {
 
 export const NAME_FIELD_LENGTHS: Record<MrzFormat, number> = { TD1: 30, TD2: 31, TD3: 39 };
 
-export const DOCUMENT_NUMBER_LENGTH = 9;
+const DOCUMENT_NUMBER_LENGTH = 9;
 
 /** Pads `text` with fillers, or cuts it, to `length`. */
 export function fitSegment(text: string, length: number): string {
   return text.padEnd(length, '<').slice(0, length);
+}
+
+export function fitNumber(documentNumber: string): string {
+  return fitSegment(documentNumber, DOCUMENT_NUMBER_LENGTH);
 }

@@ -1,24 +1,17 @@
 import type { IsoDate } from '../../dates';
 import type { DocumentFields } from '../../document';
-import { parseItalianNumber } from '../document-number';
 import {
   convertToDigits,
   convertToLetters,
   FILLER_LOOKALIKES,
   foldLookalikes,
-  listVariants,
 } from '../ocr-confusions';
-import { decodeState, getDocumentType } from './decode-mrz';
-import { DOCUMENT_NUMBER_LENGTH, fitSegment, type MrzSegments } from './mrz-segments';
+import { findUniqueCandidate, listVariants, type CandidateGroups } from '../repair-candidates';
+import { getItalianNumber } from './decode-mrz';
+import { fitNumber, type MrzSegments } from './mrz-segments';
 import { verifyMrz } from './verify-mrz';
 
 type CheckedField = 'documentNumber' | 'birthDate' | 'expiryDate';
-
-/** Candidate values of one field, in groups of decreasing probability. */
-type CandidateGroups = string[][];
-
-/** One candidate in ten satisfies a check digit by chance, so the search must stay small. */
-const MAX_SUBSTITUTIONS = 2;
 
 const PADDING = new RegExp(`[<${FILLER_LOOKALIKES}]*$`);
 const PADDING_FROM_FIRST_FILLER = new RegExp(`<[<${FILLER_LOOKALIKES}]*$`);
@@ -31,24 +24,23 @@ function listNumberCandidates(
   segments: MrzSegments,
   printedNumber: string | null,
 ): CandidateGroups {
-  const number = fitSegment(segments.documentNumber, DOCUMENT_NUMBER_LENGTH);
-  const printed = fitSegment(printedNumber ?? number, DOCUMENT_NUMBER_LENGTH);
-  const italianNumber =
-    decodeState(segments.issuingState) === 'ITA' &&
-    parseItalianNumber(number, getDocumentType(segments));
+  const number = fitNumber(segments.documentNumber);
+  const printed = fitNumber(printedNumber ?? number);
+  const italianNumber = getItalianNumber(segments);
   if (italianNumber) {
     return [[italianNumber], [printed]];
   }
   return [
     [number],
     [printed],
-    listVariants(number, MAX_SUBSTITUTIONS, (character, index) =>
+    listVariants(number, (character, index) =>
       foldLookalikes(character) === foldLookalikes(printed[index]) ? printed[index] : character,
     ),
-    listVariants(number, MAX_SUBSTITUTIONS, character =>
+    [number.replace(PADDING, '')],
+    listVariants(number, character =>
       'O0I1'.includes(character) ? swapLookalike(character) : character,
     ),
-    listVariants(number, 1, swapLookalike),
+    listVariants(number, swapLookalike, 1),
   ];
 }
 
@@ -56,21 +48,14 @@ function listDateCandidates(mrzDate: string, printedDate: IsoDate | null): Candi
   return [[mrzDate], printedDate ? [printedDate.replace(/-/g, '').slice(2)] : []];
 }
 
-/** Uses the first group with a valid candidate, provided that the group has only one. */
 function repairField(
   segments: MrzSegments,
   field: CheckedField,
   candidateGroups: CandidateGroups,
 ): string {
-  for (const candidates of candidateGroups) {
-    const validCandidates = candidates.filter(
-      candidate => !verifyMrz({ ...segments, [field]: candidate }).invalidFields.includes(field),
-    );
-    if (validCandidates.length > 0) {
-      return validCandidates.length === 1 ? validCandidates[0] : segments[field];
-    }
-  }
-  return segments[field];
+  const isValid = (candidate: string): boolean =>
+    !verifyMrz({ ...segments, [field]: candidate }).invalidFields.includes(field);
+  return findUniqueCandidate(candidateGroups, isValid) ?? segments[field];
 }
 
 /** Optional data is usually empty or numeric, but it may end in a letter that resembles `<`. */

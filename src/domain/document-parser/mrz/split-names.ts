@@ -9,7 +9,7 @@ export interface NameSplit {
   givenNames: string;
   /** The characters after the given names that were taken for fillers. */
   trimmedText: string;
-  /** True when the names fill the field, so that the issuer may have cut them. */
+  /** True when no padding follows the names, so that the issuer or OCR may have cut them. */
   isTruncated: boolean;
 }
 
@@ -36,15 +36,16 @@ function listTrimmedSplits(split: NameSplit): NameSplit[] {
 /** Lists the interpretations of the name field, the literal one first. No check digit covers it. */
 export function listNameSplits({ names, format }: MrzSegments): NameSplit[] {
   const text = names.replace(PADDING, '');
+  const fieldLength = Math.min(names.length, NAME_FIELD_LENGTHS[format]);
   const splitAt = (index: number, separator: string): NameSplit => {
     const [givenNames] = text.slice(index + separator.length).split('<<');
-    const usedLength = givenNames ? index + 2 + givenNames.length : index + 2;
+    const paddingLength = fieldLength - (index + separator.length + givenNames.length);
     return {
       surname: text.slice(0, index),
       separator,
       givenNames,
       trimmedText: '',
-      isTruncated: usedLength >= NAME_FIELD_LENGTHS[format],
+      isTruncated: paddingLength < 2,
     };
   };
   const coversAllNames = ({ surname, separator, givenNames }: NameSplit): boolean =>

@@ -1,6 +1,6 @@
 import { parse } from 'mrz';
 import type { FieldName } from '../../document';
-import { DOCUMENT_NUMBER_LENGTH, fitSegment, type MrzSegments } from './mrz-segments';
+import { fitNumber, fitSegment, type MrzSegments } from './mrz-segments';
 
 export interface MrzVerification {
   /** True when every check digit is right, the composite included. */
@@ -23,8 +23,7 @@ const FIELD_BY_CHECK_DIGIT: Record<string, FieldName | undefined> = {
  */
 function formatRows(segments: MrzSegments): string[] {
   const { optionalData, finalCheckDigits } = segments;
-  const number =
-    fitSegment(segments.documentNumber, DOCUMENT_NUMBER_LENGTH) + segments.documentNumberCheckDigit;
+  const number = fitNumber(segments.documentNumber) + segments.documentNumberCheckDigit;
   const birth = segments.birthDate + segments.birthDateCheckDigit;
   const expiry = segments.expiryDate + segments.expiryDateCheckDigit;
   const endRow = (text: string, length: number): string =>

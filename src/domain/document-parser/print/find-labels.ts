@@ -17,6 +17,7 @@ interface Word {
 }
 
 const MAX_WORDS_PER_PHRASE = 5;
+const CHARACTERS_PER_EDIT = 7;
 
 /** Ignores spaces, case, accents and OCR confusions, `rn` for `m` among them. */
 function buildKey(text: string): string {
@@ -24,14 +25,13 @@ function buildKey(text: string): string {
 }
 
 const PHRASES = (Object.keys(LABEL_PHRASES) as LabelKind[]).flatMap(kind =>
-  LABEL_PHRASES[kind].map(buildKey).map(key => ({
-    kind,
-    key,
-    prefix: key.slice(0, 3),
-    suffix: key.slice(-3),
-    // A short phrase must match exactly, or it would match names too.
-    maxEditDistance: Math.floor(key.length / 7),
-  })),
+  LABEL_PHRASES[kind].map(phrase => {
+    const key = buildKey(phrase);
+    // A short word must match exactly, or `parents` would match the surname Parenti.
+    const isShortWord = /^\w{1,10}$/.test(phrase);
+    const maxEditDistance = isShortWord ? 0 : Math.floor(key.length / CHARACTERS_PER_EDIT);
+    return { kind, key, prefix: key.slice(0, 3), suffix: key.slice(-3), maxEditDistance };
+  }),
 );
 
 const KIND_BY_KEY = new Map(PHRASES.map(({ key, kind }) => [key, kind]));

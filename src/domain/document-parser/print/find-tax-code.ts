@@ -6,11 +6,11 @@ import {
   convertToDigits,
   convertToLetters,
   countDigits,
-  listVariants,
 } from '../ocr-confusions';
+import { findUniqueCandidate, listVariants } from '../repair-candidates';
 
 const DIGIT_INDEXES = [6, 7, 9, 10, 12, 13, 14];
-const MAX_SUBSTITUTIONS = 2;
+const MAX_MISPLACED_CHARACTERS = 2;
 const MIN_DIGITS = 4;
 const MONTH_INDEX = 8;
 const TAX_CODE_SHAPE = /^[A-Z]{6}\w\w[A-Z]\w\w[A-Z]\w{3}[A-Z]$/;
@@ -37,20 +37,23 @@ function convertByPosition(text: string): string {
 }
 
 /** An S, L, Q or T in a digit's position is either a misread digit or an omocode letter. */
-function getSubstitute(character: string, index: number): string {
-  if (DIGIT_INDEXES.includes(index)) {
-    return convertToDigits(character);
-  }
-  // Up to the month, the comparison with the other fields would expose a wrong repair.
-  return character === 'H' && index <= MONTH_INDEX ? 'M' : character;
+function substituteDigit(character: string, index: number): string {
+  return DIGIT_INDEXES.includes(index) ? convertToDigits(character) : character;
+}
+
+/** Stops at the month: up to there, the comparison with the other fields exposes a wrong repair. */
+function substituteDigitOrLetter(character: string, index: number): string {
+  return character === 'H' && index <= MONTH_INDEX ? 'M' : substituteDigit(character, index);
 }
 
 function repairTaxCode(text: string): string | null {
   const code = convertByPosition(text);
-  const validCodes = listVariants(code, MAX_SUBSTITUTIONS, getSubstitute).filter(
-    variant => findTaxCodeProblem(variant) === null,
-  );
-  return validCodes.length === 1 || validCodes[0] === code ? validCodes[0] : null;
+  const candidateGroups = [
+    [code],
+    listVariants(code, substituteDigit),
+    listVariants(code, substituteDigitOrLetter),
+  ];
+  return findUniqueCandidate(candidateGroups, candidate => findTaxCodeProblem(candidate) === null);
 }
 
 function resemblesTaxCode(text: string): boolean {
@@ -58,7 +61,7 @@ function resemblesTaxCode(text: string): boolean {
   return (
     TAX_CODE_SHAPE.test(code) &&
     countDigits(text) >= MIN_DIGITS &&
-    computeEditDistance(text, code) <= MAX_SUBSTITUTIONS
+    computeEditDistance(text, code) <= MAX_MISPLACED_CHARACTERS
   );
 }
 

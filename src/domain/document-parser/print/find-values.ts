@@ -9,6 +9,10 @@ export interface LabelledRow extends Row {
 /** Returns null when `row` holds no value of the field. `column` is the extent of the label. */
 export type ValueParser<T> = (row: Row, column: Row) => T | null;
 
+function getLength({ start, end }: Label): number {
+  return end - start;
+}
+
 /** A label's column takes in the unrecognised text before it: the label in the issuer's language. */
 function getColumn(row: LabelledRow, labelIndex: number): Row {
   const start = labelIndex === 0 ? 0 : row.labels[labelIndex - 1].end;
@@ -20,7 +24,7 @@ function getColumn(row: LabelledRow, labelIndex: number): Row {
 function listValueRows(rows: LabelledRow[], row: LabelledRow, labelIndex: number): Row[] {
   const { kind, end } = row.labels[labelIndex];
   const remainder = sliceRow(row, end, row.labels[labelIndex + 1]?.start ?? row.text.length);
-  const valueRows = /^\s*:\s*\S/.test(remainder.text) ? [remainder] : [];
+  const valueRows = /^[\s)]*:\s*\S/.test(remainder.text) ? [remainder] : [];
   for (const rowBelow of listAdjacentRows(rows, getColumn(row, labelIndex), 'below')) {
     if (rowBelow.labels.length === 0) {
       valueRows.push(rowBelow);
@@ -31,16 +35,21 @@ function listValueRows(rows: LabelledRow[], row: LabelledRow, labelIndex: number
   return valueRows;
 }
 
-/** Returns the first value that `parseValue` reads at a label of the given `kind`. */
+/**
+ * Returns the first value that `parseValue` reads at a label of the given `kind`. Longer labels go
+ * first: a document's are bilingual, unlike those of a paper form that lies under it.
+ */
 export function findValue<T>(
   rows: LabelledRow[],
   kind: LabelKind,
   parseValue: ValueParser<T>,
 ): T | null {
-  for (const row of rows) {
-    const labelIndex = row.labels.findIndex(label => label.kind === kind);
-    const valueRows = labelIndex < 0 ? [] : listValueRows(rows, row, labelIndex);
-    for (const valueRow of valueRows) {
+  const occurrences = rows
+    .flatMap(row => row.labels.map((label, labelIndex) => ({ row, label, labelIndex })))
+    .filter(({ label }) => label.kind === kind)
+    .sort((first, second) => getLength(second.label) - getLength(first.label));
+  for (const { row, labelIndex } of occurrences) {
+    for (const valueRow of listValueRows(rows, row, labelIndex)) {
       const value = parseValue(valueRow, getColumn(row, labelIndex));
       if (value !== null) {
         return value;

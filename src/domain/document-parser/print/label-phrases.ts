@@ -9,10 +9,22 @@ export type LabelKind =
   | 'passportTitle'
   | 'italianIssuer';
 
-/** Italian, then the three languages of which ICAO 9303 requires one: English, French, Spanish. */
+/**
+ * Italian, then the three languages of which ICAO 9303 requires one: English, French and Spanish.
+ * A phrase such as `nome name` matches a bilingual label whose slash was read as a letter.
+ */
 export const LABEL_PHRASES: Record<LabelKind, string[]> = {
-  surname: ['cognome', 'surname', 'last name', 'nom', 'apellidos'],
-  givenNames: ['nome', 'nome name', 'given names', 'first names', 'forenames', 'prenoms', 'nombre'],
+  surname: ['cognome', 'cognome surname', 'surname', 'last name', 'nom', 'apellidos'],
+  givenNames: [
+    'nome',
+    'nome name',
+    'given names',
+    'first names',
+    'forenames',
+    'prenom',
+    'prenoms',
+    'nombre',
+  ],
   birthPlaceAndDate: [
     'luogo e data di nascita',
     'place and date of birth',
@@ -30,6 +42,7 @@ export const LABEL_PHRASES: Record<LabelKind, string[]> = {
   nationality: ['cittadinanza', 'nationality', 'nacionalidad'],
   issueDate: [
     'emissione',
+    'emissione issuing',
     'data di rilascio',
     'issuing',
     'date of issue',
@@ -38,6 +51,7 @@ export const LABEL_PHRASES: Record<LabelKind, string[]> = {
   ],
   expiryDate: [
     'scadenza',
+    'scadenza expiry',
     'data di scadenza',
     'expiry',
     'date of expiry',
@@ -91,6 +105,6 @@ export const LABEL_PHRASES: Record<LabelKind, string[]> = {
     'personal number',
   ],
   cardTitle: ['carta di identita', 'identity card', 'carte nationale d identite', 'identidad'],
-  passportTitle: ['passaporto', 'passport', 'pasaporte'],
+  passportTitle: ['passaporto', 'passport', 'passeport', 'pasaporte'],
   italianIssuer: ['repubblica italiana', 'ministero dell interno'],
 };

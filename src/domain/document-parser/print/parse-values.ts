@@ -25,7 +25,7 @@ function isMostlyDigits(text: string): boolean {
 }
 
 export function parseName(row: Row, column: Row): string | null {
-  const text = clipToColumn(row, column).replace(/^(?:\s*:|\[\w\]|\d\.)/, '');
+  const text = clipToColumn(row, column).replace(/^(?:[\s)]*:|\[\w\]|\d\.)/, '');
   const name = readLetters(text.replace(/,/g, ' ')).replace(/ ?- ?/g, '-').trim();
   return !isMostlyDigits(text) && /^\p{L}[\p{L} '.-]*$/u.test(name) ? name : null;
 }

@@ -15,8 +15,21 @@ import {
 
 type PrintedDates = Pick<DocumentFields, 'birthDate' | 'issueDate' | 'expiryDate'>;
 
+/** In text heights, beyond the first and the last label. */
+const DOCUMENT_MARGIN = 3;
+
 function hasLabel({ labels }: LabelledRow, kind: LabelKind): boolean {
   return labels.some(label => label.kind === kind);
+}
+
+/** Excludes the text above and below the document, for values that no label identifies. */
+function listRowsAmongLabels(rows: LabelledRow[]): LabelledRow[] {
+  const labelYs = rows.filter(row => row.labels.length > 0).map(row => row.centerY);
+  const [top, bottom] = [Math.min(...labelYs), Math.max(...labelYs)];
+  return rows.filter(
+    ({ centerY, height }) =>
+      centerY > top - DOCUMENT_MARGIN * height && centerY < bottom + DOCUMENT_MARGIN * height,
+  );
 }
 
 /** When a side shows exactly three dates, their order identifies those whose label was not read. */
@@ -26,7 +39,9 @@ function readDates(rows: LabelledRow[]): PrintedDates {
     findValue(rows, 'issueDate', parseDate),
     findValue(rows, 'expiryDate', parseExpiryDate),
   ];
-  const allDates = rows.flatMap(row => findDates(row.text).map(match => match.date)).sort();
+  const allDates = listRowsAmongLabels(rows)
+    .flatMap(row => findDates(row.text).map(match => match.date))
+    .sort();
   const isOrderUsable =
     allDates.length === 3 &&
     labelledDates.every((date, index) => !date || date === allDates[index]);
@@ -36,8 +51,10 @@ function readDates(rows: LabelledRow[]): PrintedDates {
 
 /** The label of the parents' names contains the labels of the holder's. */
 function readName(rows: LabelledRow[], kind: 'surname' | 'givenNames'): string | null {
-  const parentsRow = rows.find(row => hasLabel(row, 'parents'));
-  const holderRows = parentsRow ? rows.filter(row => row.centerY < parentsRow.centerY) : rows;
+  const parentsRows = rows.filter(row => hasLabel(row, 'parents'));
+  const holderRows = rows.filter(row =>
+    parentsRows.every(({ centerY, height }) => Math.abs(row.centerY - centerY) > 2 * height),
+  );
   return findValue(holderRows, kind, parseName);
 }
 
@@ -59,7 +76,7 @@ export function readPrintedFields(rows: LabelledRow[]): DocumentFields {
 
 /** Many cards print their number without a label, in larger type than any other code. */
 export function findUnlabelledNumber(rows: LabelledRow[]): string | null {
-  const [tallestRow] = rows
+  const [tallestRow] = listRowsAmongLabels(rows)
     .filter(row => row.labels.at(-1)?.end !== row.text.length && parseDocumentNumber(row))
     .sort((first, second) => second.height - first.height);
   return tallestRow ? parseDocumentNumber(tallestRow) : null;

@@ -14,7 +14,11 @@ const EXPANSIONS: Record<string, string[] | undefined> = {
   Ü: ['UE', 'UXX'],
 };
 
-const UMLAUTS: Record<string, string | undefined> = { A: 'Ä', O: 'Ö', U: 'Ü' };
+const LOST_UMLAUTS: Record<string, Correspondence[] | undefined> = {
+  A: [['AE', 'Ä']],
+  O: [['OE', 'Ö']],
+  U: [['UE', 'Ü']],
+};
 
 function listCorrespondences(character: string, isWordEnd: boolean): Correspondence[] {
   const keepSpelling = (mrzText: string): Correspondence => [mrzText, character];
@@ -29,11 +33,9 @@ function listCorrespondences(character: string, isWordEnd: boolean): Corresponde
   if (character === 'K') {
     correspondences.push(keepSpelling('<'));
   }
-  // OCR drops spaces and marks from small print; the MRZ restores them.
-  correspondences.push([`<${letter}`, ` ${character}`]);
-  const umlaut = UMLAUTS[character];
-  if (umlaut && !isWordEnd) {
-    correspondences.push([`${character}E`, umlaut]);
+  if (!isWordEnd) {
+    // OCR drops spaces and marks from small print; the MRZ restores them.
+    correspondences.push([`<${letter}`, ` ${character}`], ...(LOST_UMLAUTS[character] ?? []));
   }
   return correspondences;
 }

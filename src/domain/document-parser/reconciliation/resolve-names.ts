@@ -22,20 +22,28 @@ const NAME_FIELDS: NameField[] = ['surname', 'givenNames'];
 const MAX_MISREAD_DISTANCE = 2;
 
 /** In units of one edit between the MRZ and the print. */
-const SPLIT_COSTS = { taxCodeMismatch: 1.5, separatorLength: 0.3, letterTakenForFiller: 0.1 };
+const SPLIT_COSTS = {
+  taxCodeMismatch: 1.5,
+  printRepair: 0.3,
+  separatorLength: 0.3,
+  letterTakenForFiller: 0.1,
+};
 
 function contradictsTaxCode(field: NameField, name: string, taxCode: string | null): boolean {
   return taxCode !== null && listTaxCodeMismatches(taxCode, { [field]: name }).length > 0;
 }
 
-function isCut(field: NameField, split: NameSplit): boolean {
+function isTruncated(field: NameField, split: NameSplit): boolean {
   return split.isTruncated && (field === 'givenNames' || split.givenNames === '');
 }
 
-function computeDistance(field: NameField, split: NameSplit, printedName: string): number {
-  return mergeSpelling(printedName, split[field], isCut(field, split)) === null
-    ? computeEditDistance(foldName(printedName), foldName(split[field]))
-    : 0;
+function computePrintCost(field: NameField, split: NameSplit, printedName: string): number {
+  const mergedName = mergeSpelling(printedName, split[field], isTruncated(field, split));
+  if (mergedName !== null) {
+    return SPLIT_COSTS.printRepair * computeEditDistance(printedName, mergedName);
+  }
+  const distance = computeEditDistance(foldName(printedName), foldName(split[field]));
+  return Math.min(distance, MAX_MISREAD_DISTANCE + 1);
 }
 
 function computeSplitCost(split: NameSplit, { printed, mrz, taxCode }: NameSources): number {
@@ -48,7 +56,7 @@ function computeSplitCost(split: NameSplit, { printed, mrz, taxCode }: NameSourc
   for (const field of NAME_FIELDS) {
     const printedName = printed[field];
     if (printedName) {
-      cost += Math.min(computeDistance(field, split, printedName), MAX_MISREAD_DISTANCE + 1);
+      cost += computePrintCost(field, split, printedName);
     }
     if (contradictsTaxCode(field, split[field], taxCode)) {
       cost += SPLIT_COSTS.taxCodeMismatch;
@@ -64,7 +72,13 @@ function isAmbiguous(field: NameField, split: NameSplit, { misreadFillers }: Mrz
   const hasLookalike = [...split[field].slice(1)].some(letter =>
     FILLER_LOOKALIKES.includes(letter),
   );
-  return wasRepaired || isCut(field, split) || (hasLookalike && misreadFillers !== '');
+  const mayHaveLostSeparator = split.givenNames === '' && split[field].includes('<');
+  return (
+    wasRepaired ||
+    mayHaveLostSeparator ||
+    isTruncated(field, split) ||
+    (hasLookalike && misreadFillers !== '')
+  );
 }
 
 /** DANIEL against DANIELE<< is a misread filler or a cut print. Other misread fillers decide. */
@@ -73,35 +87,46 @@ function mayHaveLostLetters(split: NameSplit, { misreadFillers }: MrzSegments): 
   if (!letter) {
     return false;
   }
-  return letter === 'K' ? misreadFillers === '' : !misreadFillers.includes(letter);
+  // Many names end in E or S, so those need the same fault elsewhere in the zone.
+  return 'ES'.includes(letter) ? !misreadFillers.includes(letter) : misreadFillers === '';
 }
 
-function resolveName(
+/** The tax code settles a difference of one letter when it agrees with exactly one source. */
+function resolveDisagreement(
   field: NameField,
-  split: NameSplit,
-  { printed, mrz, taxCode }: NameSources,
+  printedName: string,
+  mrzName: string,
+  { mrz, taxCode }: NameSources,
 ): Resolution<string> {
+  const distance = computeEditDistance(foldName(printedName), foldName(mrzName));
+  if (distance > MAX_MISREAD_DISTANCE || mrzName === '') {
+    return { value: mrzName || printedName, isUncertain: true };
+  }
+  const isPrintContradicted = contradictsTaxCode(field, printedName, taxCode);
+  if (isPrintContradicted !== contradictsTaxCode(field, mrzName, taxCode)) {
+    return { value: isPrintContradicted ? mrzName : printedName, isUncertain: distance !== 1 };
+  }
+  const hasStrayLetters = mrz.misreadFillers !== '' && mrzName.length > printedName.length;
+  return { value: distance === 0 || hasStrayLetters ? printedName : mrzName, isUncertain: true };
+}
+
+function resolveName(field: NameField, split: NameSplit, sources: NameSources): Resolution<string> {
+  const { printed, mrz, taxCode } = sources;
   const printedName = printed[field];
   const mrzName = split[field].replace(/</g, ' ').trim();
   if (!printedName) {
     return { value: mrzName, isUncertain: isAmbiguous(field, split, mrz) };
   }
-  const mergedName = mergeSpelling(printedName, split[field], isCut(field, split));
+  const mergedName = mergeSpelling(printedName, split[field], isTruncated(field, split));
   if (mergedName !== null) {
+    // A long surname can leave the MRZ no room for the given names.
+    const hasOneSource = mrzName === '' && taxCode === null;
     return {
       value: mergedName,
-      isUncertain: field === 'givenNames' && mayHaveLostLetters(split, mrz),
+      isUncertain: hasOneSource || (field === 'givenNames' && mayHaveLostLetters(split, mrz)),
     };
   }
-  const distance = computeDistance(field, split, printedName);
-  const isPrintContradicted = contradictsTaxCode(field, printedName, taxCode);
-  const isMrzContradicted = contradictsTaxCode(field, mrzName, taxCode);
-  const isPrintPreferred = !mrzName || (distance <= MAX_MISREAD_DISTANCE && !isPrintContradicted);
-  return {
-    value: isPrintPreferred ? printedName : mrzName,
-    // The tax code settles a difference of one letter when it agrees with exactly one source.
-    isUncertain: distance !== 1 || isPrintContradicted === isMrzContradicted,
-  };
+  return resolveDisagreement(field, printedName, mrzName, sources);
 }
 
 /** Chooses the interpretation of the MRZ names that fits the print and the tax code best. */

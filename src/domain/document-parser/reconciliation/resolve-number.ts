@@ -1,8 +1,10 @@
 import { computeEditDistance } from '../edit-distance';
-import { DOCUMENT_NUMBER_LENGTH, type MrzSegments } from '../mrz/mrz-segments';
+import { getItalianNumber } from '../mrz/decode-mrz';
+import { fitNumber, type MrzSegments } from '../mrz/mrz-segments';
 import { verifyMrz } from '../mrz/verify-mrz';
-import { foldLookalikes } from '../ocr-confusions';
-import { resolveSources, type Resolution } from './resolution';
+import { convertToDigits, countDigits, foldLookalikes } from '../ocr-confusions';
+import { listVariants } from '../repair-candidates';
+import type { Resolution } from './resolution';
 
 export interface PrintedNumber {
   value: string | null;
@@ -13,27 +15,70 @@ export interface PrintedNumber {
 /** An unidentified code further than this from the MRZ number is some other code. */
 const MAX_MISREAD_DISTANCE = 2;
 
-function satisfiesCheckDigit(mrz: MrzSegments, number: string): boolean {
-  const documentNumber = number.slice(0, DOCUMENT_NUMBER_LENGTH);
-  return !verifyMrz({ ...mrz, documentNumber }).invalidFields.includes('documentNumber');
+/** Confusions that leave a check digit unchanged. */
+const UNVERIFIABLE_PAIRS = ['G6', '6G', 'L1', '1L'];
+
+/** K has the checksum value of a filler. */
+const POSSIBLE_FILLERS = /(?<=\d)K+$/;
+
+function differsUnverifiably(number: string, otherReading: string): boolean {
+  return [...number].some((character, index) =>
+    UNVERIFIABLE_PAIRS.includes(character + otherReading[index]),
+  );
 }
 
-/** A check digit cannot tell `<` from K, 6 from G, 1 from L or 8 from S; the print can. */
-export function resolveNumber(mrz: MrzSegments, printed: PrintedNumber): Resolution<string> {
-  const { documentNumber: mrzNumber, invalidFields } = verifyMrz(mrz);
-  const distance = computeEditDistance(
-    foldLookalikes(mrzNumber),
-    foldLookalikes(printed.value ?? ''),
+function hasValidAlternative(mrz: MrzSegments, alternatives: string[]): boolean {
+  return alternatives
+    .map(fitNumber)
+    .some(
+      documentNumber =>
+        documentNumber !== fitNumber(mrz.documentNumber) &&
+        !verifyMrz({ ...mrz, documentNumber }).invalidFields.includes('documentNumber'),
+    );
+}
+
+/** Without a national format, a valid check digit does not prove which characters are letters. */
+function isAmbiguous(
+  number: string,
+  printedNumber: string | null,
+  scannedMrz: MrzSegments,
+  mrz: MrzSegments,
+): boolean {
+  const digitVariants = listVariants(number, convertToDigits);
+  if (printedNumber === null) {
+    const isClean = mrz.misreadFillers === '';
+    return !isClean && (POSSIBLE_FILLERS.test(number) || hasValidAlternative(mrz, digitVariants));
+  }
+  const printsMoreDigits = countDigits(printedNumber) > countDigits(number);
+  return (
+    differsUnverifiably(number, scannedMrz.documentNumber) ||
+    differsUnverifiably(number, printedNumber) ||
+    hasValidAlternative(mrz, printsMoreDigits ? [printedNumber, ...digitVariants] : [printedNumber])
   );
-  if (!printed.value || (!printed.isIdentified && distance > MAX_MISREAD_DISTANCE)) {
-    const mayEndInFiller = /\dK+$/.test(mrzNumber) && mrz.misreadFillers !== '';
-    return { value: mrzNumber || null, isUncertain: mayEndInFiller };
-  }
+}
+
+/** `scannedMrz` is `mrz` before its repair. */
+export function resolveNumber(
+  scannedMrz: MrzSegments,
+  mrz: MrzSegments,
+  printed: PrintedNumber,
+): Resolution<string> {
+  const { documentNumber: number, invalidFields } = verifyMrz(mrz);
+  const distance = computeEditDistance(foldLookalikes(number), foldLookalikes(printed.value ?? ''));
+  const printedNumber =
+    printed.isIdentified || distance <= MAX_MISREAD_DISTANCE ? printed.value : null;
+  const isContradicted = printedNumber !== null && distance > 0;
   if (invalidFields.includes('documentNumber')) {
-    return resolveSources(printed.value, distance === 0 ? null : mrzNumber);
+    return { value: printedNumber ?? (number || null), isUncertain: isContradicted };
   }
-  if (mrzNumber === printed.value || mrzNumber.replace(/K+$/, '') === printed.value) {
-    return { value: printed.value, isUncertain: false };
+  if (getItalianNumber(mrz) === number) {
+    return { value: number, isUncertain: isContradicted };
   }
-  return { value: mrzNumber, isUncertain: distance > 0 || satisfiesCheckDigit(mrz, printed.value) };
+  if (POSSIBLE_FILLERS.test(number) && number.replace(POSSIBLE_FILLERS, '') === printedNumber) {
+    return { value: printedNumber, isUncertain: false };
+  }
+  return {
+    value: number || null,
+    isUncertain: isContradicted || isAmbiguous(number, printedNumber, scannedMrz, mrz),
+  };
 }
