@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { createRef, useImperativeHandle } from 'react';
 import { Camera, useCameraDevices, VisionCamera } from 'react-native-vision-camera';
 import { nativeCamera } from '../../src/services/camera/native-camera';
-import { captureVisibleSquare } from '../../src/services/camera/native-photo-capture';
+import { captureVisibleArea } from '../../src/services/camera/native-photo-capture';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(),
@@ -90,7 +90,7 @@ it('captures with the measured size of the view', async () => {
 
   await ref.current.capturePhoto();
 
-  expect(captureVisibleSquare).toHaveBeenCalledWith('photoOutput', layout);
+  expect(captureVisibleArea).toHaveBeenCalledWith('photoOutput', layout);
 });
 
 describe('the torch', () => {

@@ -1,4 +1,4 @@
-import { captureVisibleSquare } from '../../src/services/camera/native-photo-capture';
+import { captureVisibleArea } from '../../src/services/camera/native-photo-capture';
 
 const PHONE_VIEW_SIZE = { width: 390, height: 844 };
 
@@ -43,40 +43,40 @@ function createPhotoOutput({ width = 3024, height = 4032, failingMethod } = {}) 
 it('returns the JPEG as a data URI', async () => {
   const { photoOutput } = createPhotoOutput();
 
-  const photo = await captureVisibleSquare(photoOutput, PHONE_VIEW_SIZE);
+  const photo = await captureVisibleArea(photoOutput, PHONE_VIEW_SIZE);
 
   expect(photo).toEqual({ dataUri: 'data:image/jpeg;base64,/9j/' });
 });
 
-it('crops to the centred square that the view shows', async () => {
+it('crops the sides that a portrait view does not show', async () => {
   const { photoOutput, imageMethods } = createPhotoOutput({ width: 1500, height: 2000 });
 
-  await captureVisibleSquare(photoOutput, { width: 400, height: 800 });
+  await captureVisibleArea(photoOutput, { width: 400, height: 800 });
 
-  expect(imageMethods.cropAsync).toHaveBeenCalledWith(250, 500, 1250, 1500);
+  expect(imageMethods.cropAsync).toHaveBeenCalledWith(250, 0, 1250, 2000);
 });
 
-it('crops to the height of a landscape view', async () => {
+it('crops the top and bottom that a landscape view does not show', async () => {
   const { photoOutput, imageMethods } = createPhotoOutput({ width: 2000, height: 1500 });
 
-  await captureVisibleSquare(photoOutput, { width: 800, height: 400 });
+  await captureVisibleArea(photoOutput, { width: 800, height: 400 });
 
-  expect(imageMethods.cropAsync).toHaveBeenCalledWith(500, 250, 1500, 1250);
+  expect(imageMethods.cropAsync).toHaveBeenCalledWith(0, 250, 2000, 1250);
 });
 
-it('limits the square to 1600 pixels', async () => {
+it('limits the short side to 1600 pixels', async () => {
   const { photoOutput, imageMethods } = createPhotoOutput();
 
-  await captureVisibleSquare(photoOutput, PHONE_VIEW_SIZE);
+  await captureVisibleArea(photoOutput, PHONE_VIEW_SIZE);
 
   const [encodedImage] = imageMethods.toEncodedImageDataAsync.mock.contexts;
-  expect(encodedImage).toMatchObject({ width: 1600, height: 1600 });
+  expect(encodedImage.width).toBe(1600);
 });
 
 it('resizes a small photo to its own size, which applies its orientation', async () => {
   const { photoOutput, imageMethods } = createPhotoOutput({ width: 960, height: 1280 });
 
-  await captureVisibleSquare(photoOutput, PHONE_VIEW_SIZE);
+  await captureVisibleArea(photoOutput, PHONE_VIEW_SIZE);
 
   expect(imageMethods.resizeAsync).toHaveBeenCalledWith(960, 1280);
 });
@@ -84,7 +84,7 @@ it('resizes a small photo to its own size, which applies its orientation', async
 it('disposes of every native object', async () => {
   const { photoOutput, getDisposalCounts } = createPhotoOutput();
 
-  await captureVisibleSquare(photoOutput, PHONE_VIEW_SIZE);
+  await captureVisibleArea(photoOutput, PHONE_VIEW_SIZE);
 
   expect(getDisposalCounts()).toEqual([1, 1, 1, 1]);
 });
@@ -97,7 +97,7 @@ it.each([
 ])('disposes of every native object when %s fails', async (failingMethod, expectedCounts) => {
   const { photoOutput, getDisposalCounts } = createPhotoOutput({ failingMethod });
 
-  await expect(captureVisibleSquare(photoOutput, PHONE_VIEW_SIZE)).rejects.toThrow(failingMethod);
+  await expect(captureVisibleArea(photoOutput, PHONE_VIEW_SIZE)).rejects.toThrow(failingMethod);
 
   expect(getDisposalCounts()).toEqual(expectedCounts);
 });

@@ -9,7 +9,7 @@ import {
   usePhotoOutput,
 } from 'react-native-vision-camera';
 import type { ViewfinderProps } from './camera';
-import { captureVisibleSquare } from './native-photo-capture';
+import { captureVisibleArea } from './native-photo-capture';
 
 /**
  * The wide lens of a Pro iPhone cannot focus on a card that fills the frame. This virtual device
@@ -40,7 +40,7 @@ export function NativeViewfinder({
 
   useImperativeHandle(
     ref,
-    () => ({ capturePhoto: () => captureVisibleSquare(photoOutput, viewSizeRef.current) }),
+    () => ({ capturePhoto: () => captureVisibleArea(photoOutput, viewSizeRef.current) }),
     [photoOutput],
   );
 
