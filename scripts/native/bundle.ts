@@ -5,6 +5,10 @@ import { runReactNativeCli } from './react-native-cli';
 
 const DEVELOPMENT_DIRECTORIES = ['dev', 'e2e', 'test'];
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 interface BundleOptions {
   platform: Platform;
   entryFile: string;
@@ -29,7 +33,8 @@ export function createBundle({
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  return JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
+  const sourceMap: IndexSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sourceMap.sections.flatMap(section => section.map.sources);
 }
 
 export function findDevelopmentModules(modulePaths: string[]): string[] {
