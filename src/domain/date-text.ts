@@ -3,6 +3,8 @@ import { buildIsoDate, getLocalDate, type IsoDate } from './dates';
 
 const DAY_FIRST_PATTERN = /^(\d{1,2})\/(\d{1,2})\/(\d{4})\/?$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})\/(\d{1,2})\/(\d{1,2})\/?$/;
+/** A date whose day or month was deleted, such as `/03/1992` or `14//1992`. */
+const EMPTY_SEGMENT_PATTERN = /^(\d*\/)?\/\d/;
 
 export function formatDate(date: IsoDate): string {
   return date.split('-').reverse().join('/');
@@ -19,6 +21,9 @@ export function formatTime(timestamp: number): string {
 
 /** Rewrites typed or pasted text as `dd/mm/yyyy`, adding the slashes that a numeric keypad lacks. */
 export function maskDateText(text: string): string {
+  if (EMPTY_SEGMENT_PATTERN.test(text)) {
+    return text;
+  }
   const slashedText = text.replace(/^\D+/, '').replace(/\D+/g, '/');
   if (slashedText.split('/').length > 2) {
     return slashedText.replace(YEAR_FIRST_PATTERN, '$3/$2/$1');
