@@ -2,18 +2,22 @@ import Papa from 'papaparse';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** Text that a spreadsheet would convert to a number or a date, such as 00123, 12E34 or 12-03. */
-const NUMERIC_CODE_PATTERN = /^\d[\dE.,:/-]*$/;
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
-/** A formula prefix, except that of the string constant that `formatCodeCell` writes. */
-const FORMULA_PATTERN = /^(?!="[\dE.,:/-]+"$)[=+\-@\t\r]/;
+/** Text that a spreadsheet may read as a number, date or boolean: 00123, 12E34, DEC-12, Vero. */
+const CONVERTIBLE_PATTERNS = [/^\d/, /^[a-z]+[-./]\d/i, /^(vero|falso|true|false)$/i];
 
-/** Spreadsheets strip the leading zeros of a quoted number, but not those of a string constant. */
-export function formatCodeCell(code: string): string {
-  return NUMERIC_CODE_PATTERN.test(code) ? `="${code}"` : code;
+/** Returns a cell that a spreadsheet neither evaluates nor converts to another type. */
+export function formatTextCell(text: string): string {
+  if (FORMULA_PATTERN.test(text)) {
+    return `'${text}`;
+  }
+  // Spreadsheets convert a quoted field too, but not a string constant.
+  const isConvertible = CONVERTIBLE_PATTERNS.some(pattern => pattern.test(text));
+  return isConvertible ? `="${text.replace(/"/g, '""')}"` : text;
 }
 
+/** Pass each cell that holds scanned or typed text through `formatTextCell` first. */
 export function serializeCsv(rows: string[][]): string {
-  const options = { delimiter: ';', newline: '\r\n', escapeFormulae: FORMULA_PATTERN };
-  return BYTE_ORDER_MARK + Papa.unparse(rows, options);
+  return BYTE_ORDER_MARK + Papa.unparse(rows, { delimiter: ';', newline: '\r\n' });
 }

@@ -9,17 +9,22 @@ import type { Language } from './languages';
 export interface Column<Source> {
   label: string;
   getValue(source: Source): string;
-  isCode?: boolean;
+  /** True for a date or a number, which a spreadsheet should convert. */
+  isNumeric?: boolean;
 }
 
 export function listPersonColumns(t: TFunction, language: Language): Column<Member>[] {
   return [
     { label: t('fields.surname'), getValue: member => member.surname },
     { label: t('fields.givenNames'), getValue: member => member.givenNames },
-    { label: t('fields.birthDate'), getValue: member => formatDate(member.birthDate) },
+    {
+      label: t('fields.birthDate'),
+      getValue: member => formatDate(member.birthDate),
+      isNumeric: true,
+    },
     { label: t('fields.birthPlace'), getValue: member => member.birthPlace },
     { label: t('fields.sex'), getValue: member => member.sex },
-    { label: t('fields.taxCode'), getValue: member => member.taxCode ?? '', isCode: true },
+    { label: t('fields.taxCode'), getValue: member => member.taxCode ?? '' },
     {
       label: t('fields.nationality'),
       getValue: member => getCountryName(member.nationality, language),
@@ -31,7 +36,7 @@ export function listPersonColumns(t: TFunction, language: Language): Column<Memb
 export function listDocumentColumns(t: TFunction, language: Language): Column<MemberDocument>[] {
   return [
     { label: t('fields.documentType'), getValue: ({ type }) => t(`documentTypes.${type}`) },
-    { label: t('fields.documentNumber'), getValue: ({ number }) => number, isCode: true },
+    { label: t('fields.documentNumber'), getValue: ({ number }) => number },
     {
       label: t('fields.issuingCountry'),
       getValue: ({ issuingCountry }) => getCountryName(issuingCountry, language),
@@ -39,21 +44,32 @@ export function listDocumentColumns(t: TFunction, language: Language): Column<Me
     {
       label: t('fields.issueDate'),
       getValue: ({ issueDate }) => (issueDate ? formatDate(issueDate) : ''),
+      isNumeric: true,
     },
     {
       label: t('fields.expiryDate'),
       getValue: ({ expiryDate }) => formatExpiryDate(t, expiryDate),
+      isNumeric: true,
     },
   ];
 }
 
 export function listEnrolmentColumns(t: TFunction): Column<Member>[] {
   return [
-    { label: t('member.enrolledOn'), getValue: member => formatInstantDate(member.createdAt) },
+    {
+      label: t('member.enrolledOn'),
+      getValue: member => formatInstantDate(member.createdAt),
+      isNumeric: true,
+    },
     {
       label: t('export.acknowledgedOn'),
       getValue: ({ consent }) => formatInstantDate(consent.acknowledgedAt),
+      isNumeric: true,
     },
-    { label: t('export.noticeVersion'), getValue: ({ consent }) => String(consent.noticeVersion) },
+    {
+      label: t('export.noticeVersion'),
+      getValue: ({ consent }) => String(consent.noticeVersion),
+      isNumeric: true,
+    },
   ];
 }

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { formatCodeCell, serializeCsv } from '../domain/csv';
+import { formatTextCell, serializeCsv } from '../domain/csv';
 import { getCurrentDocument } from '../domain/member';
 import type { Member } from '../types/api';
 import type { Language } from './languages';
@@ -12,7 +12,7 @@ import {
 
 function formatCell(column: Column<Member>, member: Member): string {
   const value = column.getValue(member);
-  return column.isCode ? formatCodeCell(value) : value;
+  return column.isNumeric ? value : formatTextCell(value);
 }
 
 export function buildRegisterCsv(t: TFunction, language: Language, members: Member[]): string {
