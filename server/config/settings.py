@@ -2,7 +2,12 @@
 
 from config import base_settings
 from config.base_settings import *
-from config.environment import build_database_settings, env, get_required_variable
+from config.environment import (
+    build_database_settings,
+    env,
+    get_rate_variable,
+    get_required_variable,
+)
 
 SECRET_KEY = get_required_variable("SECRET_KEY", min_length=50)
 ALLOWED_HOSTS = [host.strip() for host in get_required_variable("ALLOWED_HOSTS").split(",")]
@@ -36,8 +41,8 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:jobs
 PURCHASE_VERIFIER = env.str("PURCHASE_VERIFIER", default=base_settings.PURCHASE_VERIFIER)
 
 THROTTLE_RATES = {
-    "account_creation": env.str("ACCOUNT_CREATION_RATE", default="10/hour"),
-    "sign_in_code": env.str("SIGN_IN_CODE_RATE", default="30/hour"),
+    "account_creation": get_rate_variable("ACCOUNT_CREATION_RATE", default="10/hour"),
+    "sign_in_code": get_rate_variable("SIGN_IN_CODE_RATE", default="30/hour"),
 }
 
 SECURE_SSL_REDIRECT = True

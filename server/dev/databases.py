@@ -6,12 +6,12 @@ import psycopg
 from psycopg import sql
 from psycopg.conninfo import conninfo_to_dict
 
-from config.environment import DATABASE_TIMEOUT_SECONDS
+from config.environment import CONNECT_TIMEOUT_SECONDS
 
 
 def create_database_if_missing(database_url: str) -> None:
     try:
-        psycopg.connect(database_url, connect_timeout=DATABASE_TIMEOUT_SECONDS).close()
+        psycopg.connect(database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS).close()
     except psycopg.OperationalError:
         # libpq gives no SQLSTATE here. If the cause is not a missing database, this fails too.
         execute_database_statement("CREATE DATABASE {}", database_url)
@@ -29,6 +29,6 @@ def replace_database_name(database_url: str, name: str) -> str:
 def execute_database_statement(template: str, database_url: str) -> None:
     name = str(conninfo_to_dict(database_url)["dbname"])
     with psycopg.connect(
-        database_url, dbname="postgres", autocommit=True, connect_timeout=DATABASE_TIMEOUT_SECONDS
+        database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
     ) as connection:
         connection.execute(sql.SQL(template).format(sql.Identifier(name)))
