@@ -1,4 +1,6 @@
 import base64
+import subprocess
+import sys
 import time
 from datetime import timedelta
 from io import BytesIO, StringIO
@@ -18,6 +20,7 @@ from dev.payloads import (
     build_enrolment_payload,
     build_renewal_payload,
 )
+from dev.production_server import SERVER_DIRECTORY
 from members.models import Member
 
 
@@ -139,3 +142,14 @@ def run_command(name, *arguments):
     output = StringIO()
     call_command(name, *arguments, stdout=output)
     return output.getvalue().strip()
+
+
+def run_python(*arguments, environment, cwd=SERVER_DIRECTORY):
+    return subprocess.run(
+        [sys.executable, *arguments],
+        cwd=cwd,
+        env=environment,
+        capture_output=True,
+        text=True,
+        timeout=120,
+    )
