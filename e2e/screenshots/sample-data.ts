@@ -1,10 +1,7 @@
 import { type Account, createAccount } from '../support/account';
 import { getDateFromToday } from '../support/members';
 
-export const LONG_SURNAME = 'Serbelloni Mazzanti Viendalmare della Gherardesca di Montalto'.slice(
-  0,
-  60,
-);
+export const LONG_SURNAME = 'Serbelloni Mazzanti Viendalmare della Gherardesca di Bolsena';
 
 export const LONG_BUSINESS_NAME =
   'Associazione Sportiva Dilettantistica Ginnastica Artistica e Ritmica San Giovanni in Persiceto';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { Access } from '../../domain/access';
+import { describeAccessLimit } from '../../i18n/describe-access';
 import { ProgressBar } from '../feedback/ProgressBar';
 import { Card } from '../layout/Card';
 import { Typography } from '../text/Typography';
@@ -16,15 +17,15 @@ interface UsageCardProps {
 /** The members used of the plan, or the verifications and days left of the trial. */
 export function UsageCard({ access, isLink }: UsageCardProps): ReactElement {
   const { t } = useTranslation();
-  const { hasPlan, trialEndReason, entitlement } = access;
+  const { hasPlan, entitlement } = access;
   const { memberCap, memberCount, trialDaysLeft, verificationLimit, verificationsLeft } =
     entitlement;
-  const trialText = trialEndReason
-    ? t(`plan.trialEnded.${trialEndReason}`)
-    : t('plan.trialRemaining', {
+  const trialText = access.canVerify
+    ? t('plan.trialRemaining', {
         verifications: t('plan.verifications', { count: verificationsLeft }),
         days: t('common.days', { count: trialDaysLeft }),
-      });
+      })
+    : describeAccessLimit(t, access);
 
   return (
     <Card>
@@ -51,7 +52,7 @@ export function UsageCard({ access, isLink }: UsageCardProps): ReactElement {
           <ProgressBar value={memberCount} maxValue={memberCap} />
         ) : (
           <ProgressBar
-            value={trialEndReason ? 0 : verificationsLeft}
+            value={access.canVerify ? verificationsLeft : 0}
             maxValue={verificationLimit}
             isSegmented
           />

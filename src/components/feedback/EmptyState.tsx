@@ -38,8 +38,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     justifyContent: 'center',
     maxWidth: 300,
-    paddingVertical: SPACING.lg,
+    paddingVertical: SPACING.md,
   },
-  illustration: { marginBottom: SPACING.sm },
+  illustration: { marginBottom: SPACING.md },
   action: { marginTop: SPACING.md, minWidth: 160 },
 });

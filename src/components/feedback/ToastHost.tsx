@@ -2,15 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../constants/layout';
+import { RADIUS, SPACING } from '../../constants/layout';
 import { useMountAnimation } from '../../hooks/use-mount-animation';
 import { useReducedMotion } from '../../hooks/use-reduced-motion';
 import type { Tone } from '../../themes/colors';
 import { useColors } from '../../themes/themes';
-import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../text/Icon';
 import { Typography } from '../text/Typography';
 
@@ -21,7 +20,6 @@ interface ToastCardProps {
 
 const TONE_ICONS = { success: CircleCheck, warning: Info, error: CircleAlert };
 const ICON_ANIMATION_MS = 600;
-const HEADER_CLEARANCE = 56;
 
 function ToastCard({ tone, message }: ToastCardProps): ReactElement {
   const colors = useColors();
@@ -33,12 +31,12 @@ function ToastCard({ tone, message }: ToastCardProps): ReactElement {
   const toneColors = { backgroundColor: colors[`${tone}Background`], borderColor: colors[tone] };
 
   return (
-    <Touchable role="alert" onPress={() => Toast.hide()} style={[styles.card, toneColors]}>
+    <View accessible role="alert" style={[styles.card, toneColors]}>
       <Animated.View style={{ transform: [{ scale }] }}>
         <Icon source={TONE_ICONS[tone]} color={tone} size={26} />
       </Animated.View>
       <Typography font="medium">{message}</Typography>
-    </Touchable>
+    </View>
   );
 }
 
@@ -51,7 +49,7 @@ const TOAST_CONFIG = { success: renderToast, warning: renderToast, error: render
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
 }
 
 const styles = StyleSheet.create({
@@ -62,9 +60,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flexDirection: 'row',
     gap: SPACING.md,
-    marginHorizontal: SPACING.lg,
-    minHeight: BUTTON_HEIGHT,
+    marginHorizontal: SPACING.md,
+    minHeight: 66,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
+    // The toast covers the header, whose buttons must keep working.
+    pointerEvents: 'none',
   },
 });

@@ -22,11 +22,17 @@ export function CheckboxRow({ label, isChecked, onChange }: CheckboxRowProps): R
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <View aria-hidden style={styles.boxContainer}>
+      <View
+        aria-hidden
+        style={[
+          styles.outline,
+          { borderColor: isChecked ? colors.checkbox : colors.textSecondary },
+        ]}
+      >
         <Checkbox
           value={isChecked}
-          color={isChecked ? colors.checkbox : colors.textSecondary}
-          style={styles.box}
+          color={colors.checkbox}
+          style={[styles.box, !isChecked && styles.unchecked]}
         />
       </View>
       <Typography variant="row">{label}</Typography>
@@ -36,6 +42,7 @@ export function CheckboxRow({ label, isChecked, onChange }: CheckboxRowProps): R
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
-  boxContainer: { pointerEvents: 'none' },
-  box: { borderRadius: RADIUS.small, height: 24, width: 24 },
+  outline: { borderRadius: RADIUS.small, borderWidth: 2, pointerEvents: 'none' },
+  box: { height: 20, width: 20 },
+  unchecked: { opacity: 0 },
 });

@@ -12,6 +12,8 @@ import { type InputColor, inputStyles } from './input-styles';
 
 interface SearchFieldProps {
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   onChange(value: string): void;
   color?: InputColor;
@@ -19,6 +21,7 @@ interface SearchFieldProps {
 
 export function SearchField({
   label,
+  placeholder = label,
   value,
   onChange,
   color = 'inputBackground',
@@ -39,7 +42,7 @@ export function SearchField({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onChangeText={onChange}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         returnKeyType="search"
         style={[inputStyles.text, styles.input, { color: colors.text }]}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExpiryStatus } from '../../hooks/use-expiry-status';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { describeValidity } from '../../i18n/describe-expiry';
 import { useStoreSelector } from '../../redux/hooks';
 import { selectToday } from '../../redux/selectors';
@@ -15,13 +16,14 @@ interface DocumentCaptionProps {
 
 export function DocumentCaption({ document, color }: DocumentCaptionProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const today = useStoreSelector(selectToday);
   const status = useExpiryStatus(document.expiryDate);
   const validity = describeValidity(t, document.expiryDate, status, today);
 
   return (
     <Typography variant="caption" color={color}>
-      {t(`documentTypes.${document.type}`)} · {validity}
+      {isCompact ? validity : `${t(`shortDocumentTypes.${document.type}`)} · ${validity}`}
     </Typography>
   );
 }

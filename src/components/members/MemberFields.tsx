@@ -43,7 +43,13 @@ export function MemberFields({
 
   return (
     <>
-      {hasGuardianField && <FormTextField {...getFieldProps('guardianName')} nextName="surname" />}
+      {hasGuardianField && (
+        <FormTextField
+          {...getFieldProps('guardianName')}
+          placeholder={t('form.guardianPlaceholder')}
+          nextName="surname"
+        />
+      )}
       <FieldRow>
         <FormTextField {...getFieldProps('surname')} nextName="givenNames" />
         <FormTextField {...getFieldProps('givenNames')} nextName="birthDate" />

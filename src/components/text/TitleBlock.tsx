@@ -7,10 +7,15 @@ interface TitleBlockProps {
   subtitle?: string;
 }
 
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 export function TitleBlock({ title, subtitle }: TitleBlockProps): ReactElement {
   return (
     <View>
-      <Typography role="heading" variant="title" numberOfLines={3}>
+      <Typography
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+      >
         {title}
       </Typography>
       {subtitle !== undefined && <Typography color="textSecondary">{subtitle}</Typography>}

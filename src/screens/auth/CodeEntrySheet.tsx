@@ -45,8 +45,22 @@ export function CodeEntrySheet({ onSignedIn, onNewRegister }: CodeEntrySheetProp
     setErrorText(undefined);
   }
 
+  const footer = (
+    <>
+      <PillButton label={t('signIn.codeSubmit')} isBusy={isSubmitting} onPress={submitCode} />
+      {onNewRegister && (
+        <PillButton
+          variant="link"
+          label={t('signIn.newRegister')}
+          isDisabled={isSubmitting}
+          onPress={onNewRegister}
+        />
+      )}
+    </>
+  );
+
   return (
-    <SheetContent title={t('signIn.codeTitle')} message={t('signIn.codeMessage')}>
+    <SheetContent footer={footer} title={t('signIn.codeTitle')} message={t('signIn.codeMessage')}>
       <TextField
         label={t('signInCode.label')}
         isCode
@@ -58,15 +72,6 @@ export function CodeEntrySheet({ onSignedIn, onNewRegister }: CodeEntrySheetProp
         color="background"
         style={styles.input}
       />
-      <PillButton label={t('signIn.codeSubmit')} isBusy={isSubmitting} onPress={submitCode} />
-      {onNewRegister && (
-        <PillButton
-          variant="link"
-          label={t('signIn.newRegister')}
-          isDisabled={isSubmitting}
-          onPress={onNewRegister}
-        />
-      )}
     </SheetContent>
   );
 }

@@ -46,16 +46,16 @@ export function DocumentRow({ document }: DocumentRowProps): ReactElement {
         />
         <View style={styles.text}>
           <View style={styles.titleLine}>
-            <Typography color={color}>
-              <Typography font="mono" color={color}>
-                {document.number}
-              </Typography>
-              {` · ${getCountryName(document.issuingCountry, language)}`}
+            <Typography font="mono" color={color}>
+              {document.number}
             </Typography>
             {isCurrent && <Chip tone="success" label={t('member.currentDocument')} />}
           </View>
           <Typography variant="caption" color="textSecondary">
-            {t(`documentTypes.${type}`)} · {dates.filter(Boolean).join(' – ')}
+            {t(`documentTypes.${type}`)} · {getCountryName(document.issuingCountry, language)}
+          </Typography>
+          <Typography variant="caption" color="textSecondary">
+            {dates.filter(Boolean).join(' – ')}
           </Typography>
           {overriddenFlags && (
             <Typography variant="caption" color="warning">

@@ -5,7 +5,7 @@ import { Card } from '../../components/layout/Card';
 import { ValueRow } from '../../components/layout/ValueRow';
 import { InitialsAvatar } from '../../components/members/InitialsAvatar';
 import { StatusChip } from '../../components/members/StatusChip';
-import { Typography } from '../../components/text/Typography';
+import { TitleBlock } from '../../components/text/TitleBlock';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { STATUS_TONES } from '../../constants/tones';
 import { getCountryName } from '../../domain/countries';
@@ -20,15 +20,12 @@ interface MemberProfileProps {
   member: Member;
 }
 
-const LONG_NAME_LENGTH = 30;
-
 export function MemberProfile({ member }: MemberProfileProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const colors = useColors();
   const expiryDate = getExpiryDate(member);
   const status = useExpiryStatus(expiryDate);
-  const fullName = formatFullName(member);
   const birthText = [formatDate(member.birthDate), member.birthPlace].filter(Boolean).join(', ');
 
   return (
@@ -38,12 +35,7 @@ export function MemberProfile({ member }: MemberProfileProps): ReactElement {
           <InitialsAvatar member={member} isLarge />
         </View>
         <View style={styles.name}>
-          <Typography
-            role="heading"
-            variant={fullName.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
-          >
-            {fullName}
-          </Typography>
+          <TitleBlock title={formatFullName(member)} />
           <StatusChip expiryDate={expiryDate} />
         </View>
       </View>

@@ -12,6 +12,8 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { Typography } from '../../components/text/Typography';
 import type { Access } from '../../domain/access';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { useIsCompact } from '../../hooks/use-is-compact';
+import { describeAccessLimit } from '../../i18n/describe-access';
 import { useGetProductsQuery } from '../../redux/api/entitlement-api';
 import type { ProductId } from '../../services/billing/billing';
 import { PlanFeatures } from './PlanFeatures';
@@ -31,11 +33,13 @@ export function PlanOffer({ access, hasWaitingDraft, onActivated }: PlanOfferPro
   const [productId, setProductId] = useState<ProductId>('starter_yearly');
   const [purchaseProduct, isPurchasing] = usePurchase(onActivated);
   const product = products?.find(({ id }) => id === productId);
-  const { planState, trialEndReason } = access;
-  const trialEndTitle = trialEndReason && t(`plan.trialEnded.${trialEndReason}`);
-  const limitTitle = planState === 'expired' ? t('plan.states.expired') : trialEndTitle;
+  const limitTitle = describeAccessLimit(t, access);
   const limitMessage = hasWaitingDraft ? t('plan.draftWaiting') : t('plan.subscribeToContinue');
   useAnnouncement(storeError && t('plan.storeUnreachable'));
+
+  // On a small screen the prices come first, so that they are not hidden below the features.
+  const isCompact = useIsCompact();
+  const features = <PlanFeatures memberCap={access.entitlement.memberCap} />;
 
   const footer = (
     <>
@@ -87,11 +91,12 @@ export function PlanOffer({ access, hasWaitingDraft, onActivated }: PlanOfferPro
           />
         )}
         {access.canVerify && <UsageCard access={access} />}
-        <PlanFeatures memberCap={access.entitlement.memberCap} />
+        {!isCompact && features}
         {products && (
           <ProductOptions products={products} selectedId={productId} onSelect={setProductId} />
         )}
         {!products && !storeError && <Skeleton rowCount={2} hasAvatars />}
+        {isCompact && features}
       </ScrollContent>
     </Screen>
   );

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Path, Svg } from 'react-native-svg';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Icon } from '../../components/text/Icon';
 import { Typography } from '../../components/text/Typography';
@@ -16,6 +15,7 @@ import { selectExpiryGroups } from '../../redux/selectors';
 import { useColors } from '../../themes/themes';
 import { useStartEnrolment } from '../enrolment/use-start-enrolment';
 import { BAR_FONT_SCALE, RegisterBarItem } from './RegisterBarItem';
+import { RegisterBarShape } from './RegisterBarShape';
 
 interface RegisterBarProps {
   onEnrol(): void;
@@ -27,18 +27,13 @@ const BUTTON_SIZE = 76;
 /** The space that a list leaves below its last row. */
 export const BAR_CLEARANCE = BAR_HEIGHT + BUTTON_SIZE / 2;
 
-/** The bar's top edge, with a notch 120 points wide for the round button. */
-function buildEdgePath(width: number): string {
-  return `M0 0.5H${width / 2 - 60}c20 0 16 46 60 46s40-46 60-46H${width}`;
-}
-
 export function RegisterBar({ onEnrol }: RegisterBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
   const startEnrolment = useStartEnrolment();
-  const [width, setWidth] = useState(0);
-  const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  const { width } = useWindowDimensions();
+  const height = BAR_CLEARANCE + useSafeAreaInsets().bottom;
   const { expired, expiring } = useStoreSelector(selectExpiryGroups);
   const count = expired.length + expiring.length;
 
@@ -49,14 +44,8 @@ export function RegisterBar({ onEnrol }: RegisterBarProps): ReactElement {
 
   // The container includes the raised button, because Android ignores touches outside a parent.
   return (
-    <View
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.container, { height: height + BUTTON_SIZE / 2 }]}
-    >
-      <Svg aria-hidden width={width} height={height} style={styles.shape}>
-        <Path d={`${buildEdgePath(width)}V${height}H0z`} fill={colors.barBackground} />
-        <Path d={buildEdgePath(width)} fill="none" stroke={colors.border} />
-      </Svg>
+    <View style={[styles.container, { height }]}>
+      <RegisterBarShape width={width} height={height} edgeOffset={BUTTON_SIZE / 2} />
       <RegisterBarItem
         icon={CalendarClock}
         label={t('expiry.header')}
@@ -99,7 +88,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 0,
   },
-  shape: { bottom: 0, position: 'absolute' },
   item: { flex: 1, height: BAR_HEIGHT, marginTop: BUTTON_SIZE / 2 },
   ring: {
     borderRadius: RADIUS.pill,

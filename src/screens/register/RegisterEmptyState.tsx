@@ -2,28 +2,26 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { IconDisc } from '../../components/feedback/IconDisc';
 import { IdCardIllustration } from '../../components/illustrations/IdCardIllustration';
 import { MemberLoadGate } from '../../components/members/MemberLoadGate';
-import { SPACING } from '../../constants/layout';
 import { isQueryTooShort } from '../../domain/search';
+import { useIsCompact } from '../../hooks/use-is-compact';
 
 interface RegisterEmptyStateProps {
   query: string;
 }
 
-const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 660;
-
 export function RegisterEmptyState({ query }: RegisterEmptyStateProps): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isCompact = useIsCompact();
 
   if (query === '') {
-    const illustration = height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && (
+    const illustration = (
       <View style={styles.card}>
-        <IdCardIllustration side="front" width={190} />
+        <IdCardIllustration side="front" width={isCompact ? 84 : 190} />
       </View>
     );
     return (
@@ -55,5 +53,5 @@ export function RegisterEmptyState({ query }: RegisterEmptyStateProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.sm, transform: [{ rotate: '-6deg' }] },
+  card: { transform: [{ rotate: '-6deg' }] },
 });

@@ -10,6 +10,7 @@ import { MemberSummary } from '../../components/members/MemberSummary';
 import { SPACING } from '../../constants/layout';
 import { isQueryTooShort, searchMembers } from '../../domain/search';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../redux/hooks';
 import { selectSearchIndex, selectSortedMembers } from '../../redux/selectors';
@@ -20,6 +21,7 @@ import { useNotificationOffer } from './use-notification-offer';
 
 export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const [query, setQuery] = useState('');
   const searchIndex = useStoreSelector(selectSearchIndex);
   const allMembers = useStoreSelector(selectSortedMembers);
@@ -35,7 +37,12 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
     <View style={styles.header}>
       {!isSearching && <RegisterOverview memberCount={allMembers.length} />}
       {(allMembers.length > 0 || isSearching) && (
-        <SearchField label={t('register.search')} value={query} onChange={setQuery} />
+        <SearchField
+          label={t('register.search')}
+          placeholder={isCompact ? t('register.searchShort') : undefined}
+          value={query}
+          onChange={setQuery}
+        />
       )}
     </View>
   );

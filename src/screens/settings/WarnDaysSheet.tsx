@@ -32,8 +32,14 @@ export function WarnDaysSheet({ onSaved }: WarnDaysSheetProps): ReactElement {
     }
   });
 
+  const footer = <PillButton label={t('common.save')} isBusy={isLoading} onPress={submitForm} />;
+
   return (
-    <SheetContent title={t('settings.warnDays')} message={t('settings.warnDaysMessage')}>
+    <SheetContent
+      footer={footer}
+      title={t('settings.warnDays')}
+      message={t('settings.warnDaysMessage')}
+    >
       <SegmentedControl
         role="radio"
         color="background"
@@ -53,7 +59,6 @@ export function WarnDaysSheet({ onSaved }: WarnDaysSheetProps): ReactElement {
           inputMode="numeric"
         />
       </FormProvider>
-      <PillButton label={t('common.save')} isBusy={isLoading} onPress={submitForm} />
     </SheetContent>
   );
 }
