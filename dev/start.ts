@@ -69,7 +69,7 @@ async function runServers(ports: Ports): Promise<void> {
   try {
     await concurrently(commands, { killOthersOn: ['failure'], prefixColors: 'auto' }).result;
   } catch {
-    throw new Error('A server failed, so the others were stopped. Its output is above.');
+    throw new Error('A server exited, so the others were stopped. Its output is above.');
   }
 }
 

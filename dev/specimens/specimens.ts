@@ -5,7 +5,7 @@ type RequiredFields = { [Name in keyof DocumentFields]: NonNullable<DocumentFiel
 /** What the document states, as the reader is expected to return it. */
 export type SpecimenFields = Omit<RequiredFields, 'taxCode'> & Pick<DocumentFields, 'taxCode'>;
 
-export interface Specimen {
+interface Specimen {
   documentType: DocumentType;
   fields: SpecimenFields;
 }

@@ -1,7 +1,7 @@
 import { PHOTO_WIDTH } from '../../specimens/svg';
 import { createCanvasContext, encodeJpeg, loadImage } from '../canvas';
 
-export interface ViewSize {
+interface ViewSize {
   width: number;
   height: number;
 }
