@@ -1,7 +1,7 @@
 import type { RefreshResult, SignInCode, SignInResult } from '../../types/api';
 import type { Services } from '../services';
 import { MissingCredentialsError, parseApiError } from './api-error';
-import { type Credentials, CredentialStore } from './credential-store';
+import { type Credentials, CredentialStore, type Tokens } from './credential-store';
 
 export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -31,14 +31,19 @@ export class ApiClient {
   }
 
   async sendRequest<Result>(request: ApiRequest): Promise<Result> {
+    const { signal } = this.accountScope;
     const accessToken = await this.getAccessToken();
     try {
-      return await this.sendHttpRequest<Result>(request, accessToken);
+      return await this.sendHttpRequest<Result>(request, accessToken, signal);
     } catch (error) {
       if (!isSessionRefusal(error)) {
         throw error;
       }
-      return this.sendHttpRequest<Result>(request, await this.renewAccessToken());
+      return this.sendHttpRequest<Result>(
+        request,
+        await this.renewAccessToken(accessToken),
+        signal,
+      );
     }
   }
 
@@ -51,9 +56,13 @@ export class ApiClient {
     return (await this.credentialStore.loadCredentials())?.signInCode;
   }
 
-  /** Creates an account when `signInCode` is undefined. */
-  async signIn(signInCode: string | undefined): Promise<void> {
-    await this.createSession(signInCode);
+  /** Creates an account when `existingCode` is undefined. */
+  async signIn(existingCode: string | undefined): Promise<void> {
+    const { signInCode = existingCode, ...tokens } = await this.createSession(existingCode);
+    if (!signInCode) {
+      throw new Error('POST /auth/sign-in returned no signInCode for a new account.');
+    }
+    await this.credentialStore.saveCredentials({ signInCode, tokens });
     this.abortPendingRequests();
   }
 
@@ -97,56 +106,53 @@ export class ApiClient {
   }
 
   /** Concurrent callers share one renewal. */
-  private renewAccessToken(): Promise<string> {
-    this.pendingRenewal ??= this.refreshOrRecreateSession().finally(() => {
+  private renewAccessToken(refusedToken?: string): Promise<string> {
+    this.pendingRenewal ??= this.renewSession(refusedToken).finally(() => {
       this.pendingRenewal = null;
     });
     return this.pendingRenewal;
   }
 
-  private async refreshOrRecreateSession(): Promise<string> {
+  /** Starts again when the sign-in code changes before the new tokens are stored. */
+  private async renewSession(refusedToken: string | undefined): Promise<string> {
     const { signInCode, tokens } = await this.getCredentials();
-    if (!tokens) {
-      return this.createSession(signInCode);
+    if (tokens && tokens.accessToken !== refusedToken) {
+      return tokens.accessToken;
     }
-    try {
-      return await this.refreshSession(signInCode, tokens.refreshToken);
-    } catch (error) {
-      if (!isSessionRefusal(error)) {
-        throw error;
-      }
-      return this.createSession(signInCode);
-    }
+    const refreshedTokens = tokens && (await this.refreshTokens(tokens));
+    const newTokens = refreshedTokens ?? (await this.createSession(signInCode));
+    const isSaved = await this.credentialStore.saveTokens(signInCode, newTokens);
+    return isSaved ? newTokens.accessToken : this.renewSession(refusedToken);
   }
 
-  private async refreshSession(signInCode: string, refreshToken: string): Promise<string> {
+  /** Returns null when the server refuses `refreshToken`. */
+  private async refreshTokens({ refreshToken }: Tokens): Promise<Tokens | null> {
     const request: ApiRequest = { method: 'POST', url: '/auth/refresh', data: { refreshToken } };
-    const { accessToken } = await this.sendHttpRequest<RefreshResult>(request);
-    const tokens = { accessToken, refreshToken };
-    await this.credentialStore.saveCredentials({ signInCode, tokens });
-    return accessToken;
+    try {
+      const { accessToken } = await this.sendHttpRequest<RefreshResult>(request);
+      return { accessToken, refreshToken };
+    } catch (error) {
+      if (isSessionRefusal(error)) {
+        return null;
+      }
+      throw error;
+    }
   }
 
-  private async createSession(existingCode: string | undefined): Promise<string> {
-    const data = { deviceId: await this.services.device.getDeviceId(), signInCode: existingCode };
-    const request: ApiRequest = { method: 'POST', url: '/auth/sign-in', data };
-    const result = await this.sendHttpRequest<SignInResult>(request);
-    const { signInCode = existingCode, ...tokens } = result;
-    if (!signInCode) {
-      throw new Error('POST /auth/sign-in returned no signInCode for a new account.');
-    }
-    await this.credentialStore.saveCredentials({ signInCode, tokens });
-    return tokens.accessToken;
+  private async createSession(signInCode: string | undefined): Promise<SignInResult> {
+    const data = { deviceId: await this.services.device.getDeviceId(), signInCode };
+    return this.sendHttpRequest({ method: 'POST', url: '/auth/sign-in', data });
   }
 
   private async sendHttpRequest<Result>(
     request: ApiRequest,
     accessToken?: string,
+    signal: AbortSignal = this.accountScope.signal,
   ): Promise<Result> {
     const response = await this.services.apiTransport.httpClient.request<Result>({
       ...request,
       headers: buildHeaders(accessToken),
-      signal: this.accountScope.signal,
+      signal,
     });
     return response.data;
   }

@@ -8,6 +8,15 @@ const MAX_RETRY_DELAY_MS = 30_000;
 export type ServerEvent =
   'ready' | 'members_changed' | 'entitlement_changed' | 'business_changed' | 'session_ended';
 
+// The token travels in a message because proxies log URLs.
+async function authenticateSocket(socket: WebSocket, apiClient: ApiClient): Promise<void> {
+  try {
+    socket.send(JSON.stringify({ accessToken: await apiClient.getAccessToken() }));
+  } catch {
+    socket.close();
+  }
+}
+
 /** Keeps a socket open, reconnecting with exponential backoff, until the result is called. */
 export function subscribeToServerEvents(
   transport: ApiTransport,
@@ -18,18 +27,9 @@ export function subscribeToServerEvents(
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
 
-  // The token travels in a message because proxies log URLs.
-  async function authenticateSocket(): Promise<void> {
-    try {
-      socket.send(JSON.stringify({ accessToken: await apiClient.getAccessToken() }));
-    } catch {
-      socket.close();
-    }
-  }
-
   function openSocket(): void {
     socket = transport.openEventSocket();
-    socket.onopen = authenticateSocket;
+    socket.onopen = () => authenticateSocket(socket, apiClient);
     socket.onmessage = message => {
       const event: ServerEvent = JSON.parse(message.data).type;
       if (event === 'ready') {
