@@ -8,7 +8,7 @@ import {
 import { PERSIST, REHYDRATE } from 'redux-persist';
 import { ApiClient } from '../services/api/api-client';
 import type { Services } from '../services/services';
-import { baseApi, type ThunkDependencies } from './api/base-api';
+import { baseApi, captureApiResult, type ThunkDependencies } from './api/base-api';
 import { persistSlice } from './persistence';
 import { isCacheReset, sessionEnded } from './session-actions';
 import { businessSlice } from './slices/business-slice';
@@ -17,7 +17,7 @@ import { connectionSlice } from './slices/connection-slice';
 import { enrolmentSlice } from './slices/enrolment-slice';
 import { membersSlice } from './slices/members-slice';
 import { preferencesSlice } from './slices/preferences-slice';
-import { sessionSlice } from './slices/session-slice';
+import { sessionRestored, sessionSlice } from './slices/session-slice';
 import { signaturesSlice } from './slices/signatures-slice';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- AppStore is inferred from it.
@@ -40,6 +40,15 @@ export function createAppStore(services: Services) {
     matcher: isCacheReset,
     effect(_, { dispatch }) {
       dispatch(baseApi.util.resetApiState());
+    },
+  });
+  accountListener.startListening({
+    predicate: ({ type, key, err }) => type === REHYDRATE && key === sessionSlice.name && !!err,
+    async effect(_, { dispatch }) {
+      const { data: signInCode } = await captureApiResult(apiClient.getSignInCode());
+      if (signInCode) {
+        dispatch(sessionRestored());
+      }
     },
   });
 

@@ -19,6 +19,10 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
+    /** This slice was unreadable, but secret storage holds credentials. */
+    sessionRestored(state) {
+      state.isSignedIn = true;
+    },
     signInCodeSaved(state) {
       state.isSignInCodeSaved = true;
     },
@@ -40,4 +44,4 @@ export const sessionSlice = createSlice({
       }),
 });
 
-export const { signInCodeSaved } = sessionSlice.actions;
+export const { sessionRestored, signInCodeSaved } = sessionSlice.actions;
