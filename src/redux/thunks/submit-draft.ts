@@ -1,7 +1,8 @@
 import type { Check } from '../../domain/document';
 import type { Draft } from '../../domain/draft';
 import { buildMemberUpdate, type MemberPayload } from '../../domain/forms/member-payload';
-import type { Member } from '../../types/api';
+import { getCurrentDocument } from '../../domain/member';
+import type { Member, MemberUpdateRequest } from '../../types/api';
 import { membersApi } from '../api/members-api';
 import type { StoreThunk } from '../store';
 
@@ -38,6 +39,21 @@ function sendDraft(submission: DraftSubmission): StoreThunk<Promise<Member>> {
   };
 }
 
+function buildCorrection(member: Member, submission: DraftSubmission): MemberUpdateRequest | null {
+  const { draft, payload } = submission;
+  if (getCurrentDocument(member).id !== draft.documentId) {
+    // Another device has renewed the member since the first attempt.
+    return null;
+  }
+  const person = { ...payload.person };
+  if (draft.kind === 'renew') {
+    // The server keeps the stored values of these fields when a renewal omits them.
+    person.taxCode ??= member.taxCode;
+    person.birthPlace ||= member.birthPlace;
+  }
+  return buildMemberUpdate(member, { ...payload, person });
+}
+
 /**
  * Rejects with an `ApiError`. The server answers a repeated request with the member that it
  * already stored, so fields corrected since the first attempt follow as an update.
@@ -45,10 +61,7 @@ function sendDraft(submission: DraftSubmission): StoreThunk<Promise<Member>> {
 export function submitDraft(submission: DraftSubmission): StoreThunk<Promise<Member>> {
   return async dispatch => {
     const member = await dispatch(sendDraft(submission));
-    const { person, document } = submission.payload;
-    const isRenewal = submission.draft.kind === 'renew';
-    const taxCode = isRenewal ? (person.taxCode ?? member.taxCode) : person.taxCode;
-    const data = buildMemberUpdate(member, { person: { ...person, taxCode }, document });
+    const data = buildCorrection(member, submission);
     if (!data) {
       return member;
     }
