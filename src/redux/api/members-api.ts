@@ -5,7 +5,7 @@ import type {
   MemberUpdateRequest,
   RenewalRequest,
 } from '../../types/api';
-import { baseApi, type CacheTag } from './base-api';
+import { baseApi, type CacheTag, captureApiResult } from './base-api';
 
 // A failed write invalidates them too: the server may have committed before the response was lost.
 const WRITE_TAGS: CacheTag[] = ['Members', 'Entitlement'];
@@ -40,6 +40,17 @@ export const membersApi = baseApi.injectEndpoints({
     deleteMember: build.mutation<unknown, string>({
       query: memberId => ({ method: 'DELETE', url: `/members/${memberId}` }),
       invalidatesTags: WRITE_TAGS,
+      // The subscribed list keeps its last response for as long as the refetch fails.
+      async onQueryStarted(memberId, { dispatch, queryFulfilled }): Promise<void> {
+        const { error } = await captureApiResult(queryFulfilled);
+        if (!error) {
+          dispatch(
+            membersApi.util.updateQueryData('listMembers', undefined, members =>
+              members.filter(member => member.id !== memberId),
+            ),
+          );
+        }
+      },
     }),
   }),
 });
