@@ -1,7 +1,7 @@
 import { signInCodeReplaced } from '../session-actions';
 import { baseApi, captureApiResult, getDependencies } from './base-api';
 
-const signInCodeApi = baseApi.injectEndpoints({
+export const signInCodeApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getSignInCode: build.query<string | undefined, void>({
       queryFn: (_, queryApi) =>

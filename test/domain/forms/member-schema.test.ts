@@ -1,3 +1,4 @@
+import type { ValidationError } from 'yup';
 import { buildFormValues } from '../../../src/domain/forms/member-form';
 import { buildMemberSchema } from '../../../src/domain/forms/member-schema';
 import { DEFAULT_FIELDS } from '../../support/documents/fields';
@@ -8,7 +9,7 @@ const VALUES = buildFormValues(DEFAULT_FIELDS, 'id_card');
 function listErrors(overrides: object) {
   return SCHEMA.validate({ ...VALUES, ...overrides }, { abortEarly: false }).then(
     () => [],
-    ({ inner }) => inner.map(({ path, message }) => `${path}: ${message}`),
+    ({ inner }: ValidationError) => inner.map(({ path, message }) => `${path}: ${message}`),
   );
 }
 
