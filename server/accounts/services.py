@@ -77,9 +77,13 @@ def activate_code(*, user: User, code_hash: str) -> None:
 def lock_user(session: Session) -> User:
     """Lock the User row until the transaction ends. Take this lock before the Business lock."""
     user = User.objects.select_for_update().filter(pk=session.user_id).first()
-    if user is None or not user.sessions.filter(pk=session.pk).exists():
+    if user is None or not is_session_active(session):
         raise ApiError(ErrorCode.INVALID_SESSION, "The session ended during the request.")
     return user
+
+
+def is_session_active(session: Session) -> bool:
+    return Session.objects.filter_active().filter(pk=session.pk).exists()
 
 
 def notify_other_sessions(session: Session, *event_types: EventType) -> None:

@@ -1,12 +1,14 @@
 import asyncio
 import json
-from typing import Any
+from typing import Any, NoReturn
 
 from channels.db import database_sync_to_async
+from channels.exceptions import StopConsumer
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.models import Session
+from accounts.services import is_session_active
 from accounts.tokens import authenticate_token
 from common.errors import ApiError
 from events.publisher import EventType, get_group_name
@@ -22,56 +24,53 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
     """Authenticates with the first message, so that no token appears in a URL."""
 
     session: Session
-    has_received_message = False
-    close_task: asyncio.Task[None]
+    is_authenticated = False
+    deadline: asyncio.Timeout
 
-    async def connect(self) -> None:
-        self.schedule_close(AUTHENTICATION_TIMEOUT_SECONDS, UNAUTHORIZED_CLOSE_CODE)
-        await self.accept()
-
-    async def disconnect(self, code: int) -> None:
-        self.close_task.cancel()
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        try:
+            async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS) as self.deadline:
+                await super().__call__(*args, **kwargs)
+        except TimeoutError:
+            await self.close(
+                NORMAL_CLOSE_CODE if self.is_authenticated else UNAUTHORIZED_CLOSE_CODE
+            )
+        finally:
+            if self.is_authenticated:
+                group_name = get_group_name(self.session.user_id)
+                await self.channel_layer.group_discard(group_name, self.channel_name)
 
     async def receive(
         self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any
     ) -> None:
-        if self.has_received_message:
+        if self.is_authenticated:
             return
-        self.has_received_message = True
-        self.close_task.cancel()
-
         raw_token = parse_access_token(text_data or "")
         try:
             self.session = await database_sync_to_async(authenticate_token)(AccessToken, raw_token)
         except ApiError:
-            await self.close(UNAUTHORIZED_CLOSE_CODE)
-            return
+            await self.refuse_connection()
 
-        group_name = get_group_name(self.session.user_id)
-        # The base class leaves self.groups on disconnect.
-        self.groups = [group_name]
-        await self.channel_layer.group_add(group_name, self.channel_name)
-        self.schedule_close(CONNECTION_LIFETIME_SECONDS, NORMAL_CLOSE_CODE)
+        self.is_authenticated = True
+        await self.channel_layer.group_add(get_group_name(self.session.user_id), self.channel_name)
         await self.send_json({"type": "ready"})
+        self.deadline.reschedule(asyncio.get_running_loop().time() + CONNECTION_LIFETIME_SECONDS)
 
     async def forward_events(self, message: dict[str, Any]) -> None:
-        # The database, not the message, says which sessions ended: a message can be lost.
-        is_active = await database_sync_to_async(
-            Session.objects.filter_active().filter(pk=self.session.pk).exists
-        )()
-        if message["origin_session_id"] != str(self.session.pk):
-            changes = [name for name in message["event_types"] if name != EventType.SESSION_ENDED]
-            for event_type in changes if is_active else [EventType.SESSION_ENDED]:
+        is_own_change = message["origin_session_id"] == str(self.session.pk)
+        # Checked on every event, so that a lost session_ended message leaves no socket open.
+        if not await database_sync_to_async(is_session_active)(self.session):
+            if not is_own_change:
+                await self.send_json({"type": EventType.SESSION_ENDED})
+            await self.refuse_connection()
+
+        for event_type in message["event_types"]:
+            if event_type != EventType.SESSION_ENDED and not is_own_change:
                 await self.send_json({"type": event_type})
-        if not is_active:
-            await self.close(UNAUTHORIZED_CLOSE_CODE)
 
-    def schedule_close(self, delay_seconds: float, code: int) -> None:
-        async def close_after_delay() -> None:
-            await asyncio.sleep(delay_seconds)
-            await self.close(code)
-
-        self.close_task = asyncio.create_task(close_after_delay())
+    async def refuse_connection(self) -> NoReturn:
+        await self.close(UNAUTHORIZED_CLOSE_CODE)
+        raise StopConsumer
 
 
 def parse_access_token(message_text: str) -> str:
