@@ -80,7 +80,7 @@ class Member(models.Model):
     created_at = models.DateTimeField(default=timezone.now)
     updated_at = models.DateTimeField(auto_now=True)
 
-    # Prefetched by members.selectors, newest first.
+    # Set by members.selectors.fetch_members, newest first.
     document_history: list["Document"]
 
     class Meta:

@@ -1,7 +1,8 @@
+from collections import defaultdict
 from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Prefetch, Q, QuerySet, prefetch_related_objects
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from businesses.models import Business
@@ -74,8 +75,13 @@ def select_members(business: Business) -> QuerySet[Member]:
 
 def fetch_members(members: QuerySet[Member]) -> list[Member]:
     """Evaluate `members` with their `document_history`, in two queries."""
-    documents = Document.objects.order_by("-current", "-verified_at")
     rows = list(members)
-    prefetch_related_objects(rows, Prefetch("documents", documents, to_attr="document_history"))
+    histories = defaultdict(list)
+    for document in Document.objects.filter(member__in=members).order_by(
+        "-current", "-verified_at"
+    ):
+        histories[document.member_id].append(document)
+    for member in rows:
+        member.document_history = histories[member.pk]
     # A member deleted between the two queries has no documents.
     return [member for member in rows if member.document_history]
