@@ -20,8 +20,10 @@ export function buildIsoDate(year: number, month: number, day: number): IsoDate 
   return date.isValid() ? date.format(ISO_FORMAT) : null;
 }
 
+/** Avoids moment's slow parser: notification planning calls this twice per member. */
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return moment.utc(date).add(dayCount, 'days').format(ISO_FORMAT);
+  const timestamp = Date.parse(date) + dayCount * MILLISECONDS_PER_DAY;
+  return new Date(timestamp).toISOString().split('T')[0];
 }
 
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {

@@ -62,6 +62,10 @@ describe('planExpiryWarnings', () => {
     expect(listWarningDates([NO_EXPIRY_DATE])).toEqual([]);
   });
 
+  it('plans no warning beyond the year 9999', () => {
+    expect(listWarningDates(['9999-12-31'])).toEqual(['9999-12-01']);
+  });
+
   it('keeps the earliest 25 dates', () => {
     const expiryDates = Array.from({ length: 40 }, (_, index) => addDays('2027-07-10', -index));
 
