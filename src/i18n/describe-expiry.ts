@@ -3,6 +3,8 @@ import { formatDate } from '../domain/date-text';
 import { countDaysBetween, type IsoDate, NO_EXPIRY_DATE } from '../domain/dates';
 import type { ExpiryStatus } from '../domain/expiry';
 
+const MAX_RELATIVE_DAYS = 60;
+
 export function formatExpiryDate(t: TFunction, expiryDate: IsoDate): string {
   return expiryDate === NO_EXPIRY_DATE ? t('fields.hasNoExpiry') : formatDate(expiryDate);
 }
@@ -16,7 +18,9 @@ export function describeValidity(
   const count = Math.abs(countDaysBetween(today, expiryDate));
   switch (status) {
     case 'expired':
-      return t('validity.expiredAgo', { count });
+      return count > MAX_RELATIVE_DAYS
+        ? t('validity.expiredOn', { date: formatDate(expiryDate) })
+        : t('validity.expiredAgo', { count });
     case 'expiring':
       return count === 0 ? t('validity.expiresToday') : t('validity.expiresIn', { count });
     case 'valid':

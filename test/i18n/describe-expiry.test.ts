@@ -4,6 +4,7 @@ import { describeValidity } from '../../src/i18n/describe-expiry';
 
 describe('describeValidity', () => {
   it.each([
+    ['expired', '2024-03-11', 'expired 11/03/2024'],
     ['expired', '2027-03-01', 'expired 9 days ago'],
     ['expired', '2027-03-09', 'expired yesterday'],
     ['expiring', '2027-03-10', 'expires today'],
