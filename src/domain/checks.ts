@@ -105,7 +105,7 @@ function checkReadability({ fields, reading }: CheckInput): Check[] {
     name => reading.fields[name] === null && !fields[name]?.trim(),
   );
   const uncertainFields = reading.uncertainFields.filter(
-    name => fields[name]?.trim() === reading.fields[name],
+    name => (fields[name] ?? '').trim() === reading.fields[name],
   );
   return [buildFieldListCheck('unreadable_field', [...missingFields, ...uncertainFields])];
 }

@@ -1,5 +1,8 @@
 /** Returns the Levenshtein distance between `source` and `target`. */
 export function computeEditDistance(source: string, target: string): number {
+  if (source === target) {
+    return 0;
+  }
   let previousRow = Array.from({ length: target.length + 1 }, (_, index) => index);
   for (let sourceIndex = 0; sourceIndex < source.length; sourceIndex++) {
     const row = [sourceIndex + 1];

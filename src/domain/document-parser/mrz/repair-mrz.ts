@@ -11,7 +11,7 @@ import { getItalianNumber } from './decode-mrz';
 import { fitNumber, type MrzSegments } from './mrz-segments';
 import { verifyMrz } from './verify-mrz';
 
-type CheckedField = 'documentNumber' | 'birthDate' | 'expiryDate';
+type DateField = 'birthDate' | 'expiryDate';
 
 const PADDING = new RegExp(`[<${FILLER_LOOKALIKES}]*$`);
 const PADDING_FROM_FIRST_FILLER = new RegExp(`<[<${FILLER_LOOKALIKES}]*$`);
@@ -44,18 +44,12 @@ function listNumberCandidates(
   ];
 }
 
-function listDateCandidates(mrzDate: string, printedDate: IsoDate | null): CandidateGroups {
-  return [[mrzDate], printedDate ? [printedDate.replace(/-/g, '').slice(2)] : []];
-}
-
-function repairField(
-  segments: MrzSegments,
-  field: CheckedField,
-  candidateGroups: CandidateGroups,
-): string {
-  const isValid = (candidate: string): boolean =>
-    !verifyMrz({ ...segments, [field]: candidate }).invalidFields.includes(field);
-  return findUniqueCandidate(candidateGroups, isValid) ?? segments[field];
+/** Returns the printed date as `YYMMDD` when the MRZ's own fails its check digit. */
+function chooseDate(segments: MrzSegments, field: DateField, printedDate: IsoDate | null): string {
+  const printed = printedDate?.replace(/-/g, '').slice(2) ?? segments[field];
+  const isMisread =
+    printed !== segments[field] && verifyMrz(segments).invalidFields.includes(field);
+  return isMisread ? printed : segments[field];
 }
 
 /** Optional data is usually empty or numeric, but it may end in a letter that resembles `<`. */
@@ -73,18 +67,20 @@ function listOptionalDataCandidates({ optionalData }: MrzSegments): string[][] {
  */
 export function repairMrz(
   segments: MrzSegments,
-  printed: Pick<DocumentFields, CheckedField>,
+  printed: Pick<DocumentFields, 'documentNumber' | DateField>,
 ): MrzSegments {
   const numberCandidates = listNumberCandidates(segments, printed.documentNumber);
-  const [birthDate, expiryDate] = (['birthDate', 'expiryDate'] as const).map(field =>
-    repairField(segments, field, listDateCandidates(segments[field], printed[field])),
-  );
+  const birthDate = chooseDate(segments, 'birthDate', printed.birthDate);
+  const expiryDate = chooseDate(segments, 'expiryDate', printed.expiryDate);
   const optionalDataCandidates = listOptionalDataCandidates(segments);
   for (const optionalData of optionalDataCandidates) {
     const candidate = { ...segments, birthDate, expiryDate, optionalData };
-    candidate.documentNumber = repairField(candidate, 'documentNumber', numberCandidates);
-    if (verifyMrz(candidate).isValid) {
-      return candidate;
+    const documentNumber = findUniqueCandidate(
+      numberCandidates,
+      number => verifyMrz({ ...candidate, documentNumber: number }).isValid,
+    );
+    if (documentNumber !== null) {
+      return { ...candidate, documentNumber };
     }
   }
   return { ...segments, optionalData: optionalDataCandidates[0] };

@@ -2,7 +2,7 @@ import { parse } from 'mrz';
 import type { FieldName } from '../../document';
 import { fitNumber, fitSegment, type MrzSegments } from './mrz-segments';
 
-export interface MrzVerification {
+interface MrzVerification {
   /** True when every check digit is right, the composite included. */
   isValid: boolean;
   /** The fields whose own check digit is wrong. */

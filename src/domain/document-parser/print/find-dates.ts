@@ -42,6 +42,9 @@ function parseMonth(text: string): number {
 
 /** Finds the dates in `text` that are printed as day, month and four-digit year. */
 export function findDates(text: string): DateMatch[] {
+  if (countDigits(text) < MIN_DIGITS) {
+    return [];
+  }
   const matches: DateMatch[] = [];
   for (const match of convertToCapitals(text).matchAll(DATE_PATTERN)) {
     const [, dateText, day, month, year] = match;

@@ -36,12 +36,23 @@ const PHRASES = (Object.keys(LABEL_PHRASES) as LabelKind[]).flatMap(kind =>
 
 const KIND_BY_KEY = new Map(PHRASES.map(({ key, kind }) => [key, kind]));
 
+const MAX_KEY_LENGTH = Math.max(
+  ...PHRASES.map(phrase => phrase.key.length + phrase.maxEditDistance),
+);
+
+/** For each length of a key, the phrases that it can match approximately. */
+const FUZZY_PHRASES_BY_LENGTH = Array.from({ length: MAX_KEY_LENGTH + 1 }, (_, length) =>
+  PHRASES.filter(
+    ({ key, maxEditDistance }) =>
+      maxEditDistance > 0 && Math.abs(key.length - length) <= maxEditDistance,
+  ),
+);
+
 function matchPhrase(key: string): LabelKind | undefined {
   return (
     KIND_BY_KEY.get(key) ??
-    PHRASES.find(
+    FUZZY_PHRASES_BY_LENGTH.at(key.length)?.find(
       phrase =>
-        Math.abs(phrase.key.length - key.length) <= phrase.maxEditDistance &&
         (key.startsWith(phrase.prefix) || key.endsWith(phrase.suffix)) &&
         computeEditDistance(key, phrase.key) <= phrase.maxEditDistance,
     )?.kind

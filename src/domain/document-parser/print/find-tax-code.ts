@@ -13,7 +13,8 @@ const DIGIT_INDEXES = [6, 7, 9, 10, 12, 13, 14];
 const MAX_MISPLACED_CHARACTERS = 2;
 const MIN_DIGITS = 4;
 const MONTH_INDEX = 8;
-const TAX_CODE_SHAPE = /^[A-Z]{6}\w\w[A-Z]\w\w[A-Z]\w{3}[A-Z]$/;
+const DIGIT = `[0-9${OMOCODE_LETTERS}]`;
+const TAX_CODE_SHAPE = new RegExp(`^[A-Z]{6}(?:${DIGIT}{2}[A-Z]){2}${DIGIT}{3}[A-Z]$`);
 
 /** Lists each run of whole words that is as long as a tax code: OCR may insert spaces. */
 function listWordRuns({ text }: Row): string[] {
@@ -57,11 +58,9 @@ function repairTaxCode(text: string): string | null {
 }
 
 function resemblesTaxCode(text: string): boolean {
-  const code = convertByPosition(text);
   return (
-    TAX_CODE_SHAPE.test(code) &&
     countDigits(text) >= MIN_DIGITS &&
-    computeEditDistance(text, code) <= MAX_MISPLACED_CHARACTERS
+    computeEditDistance(text, convertByPosition(text)) <= MAX_MISPLACED_CHARACTERS
   );
 }
 
@@ -70,7 +69,9 @@ function resemblesTaxCode(text: string): boolean {
  * returned as it was read, so that the checks flag it.
  */
 export function findTaxCode(rows: Row[]): string | null {
-  const runs = rows.flatMap(listWordRuns);
+  const runs = rows
+    .flatMap(listWordRuns)
+    .filter(run => TAX_CODE_SHAPE.test(convertByPosition(run)));
   const validCode = runs.map(repairTaxCode).find(Boolean);
   return validCode ?? runs.filter(resemblesTaxCode).map(convertByPosition).at(0) ?? null;
 }

@@ -7,7 +7,11 @@ export interface LabelledRow extends Row {
 }
 
 /** Returns null when `row` holds no value of the field. `column` is the extent of the label. */
-export type ValueParser<T> = (row: Row, column: Row) => T | null;
+type ValueParser<T> = (row: Row, column: Row) => T | null;
+
+export function hasLabel({ labels }: LabelledRow, kind: LabelKind): boolean {
+  return labels.some(label => label.kind === kind);
+}
 
 function getLength({ start, end }: Label): number {
   return end - start;
@@ -45,8 +49,11 @@ export function findValue<T>(
   parseValue: ValueParser<T>,
 ): T | null {
   const occurrences = rows
-    .flatMap(row => row.labels.map((label, labelIndex) => ({ row, label, labelIndex })))
-    .filter(({ label }) => label.kind === kind)
+    .filter(row => hasLabel(row, kind))
+    .map(row => {
+      const labelIndex = row.labels.findIndex(label => label.kind === kind);
+      return { row, labelIndex, label: row.labels[labelIndex] };
+    })
     .sort((first, second) => getLength(second.label) - getLength(first.label));
   for (const { row, labelIndex } of occurrences) {
     for (const valueRow of listValueRows(rows, row, labelIndex)) {

@@ -73,9 +73,11 @@ export function parseNationality({ text }: Row): string | null {
 }
 
 export function parseDocumentNumber({ text }: Row): string | null {
-  const lastWord = convertToCapitals(text).split(' ').at(-1) ?? '';
+  const lastWord = convertToCapitals(text.slice(text.lastIndexOf(' ') + 1));
   const number = lastWord.replace(/-/g, '');
-  const hasNumberShape =
-    /^[A-Z0-9]{7,12}$/.test(number) && countDigits(number) >= MIN_NUMBER_DIGITS;
-  return hasNumberShape && findDates(text).length === 0 ? number : null;
+  // Some issuers use consonants only, so a number need not contain a digit.
+  const isCode =
+    /^[A-Z0-9]{7,12}$/.test(number) &&
+    (countDigits(number) >= MIN_NUMBER_DIGITS || !/[AEIOU]/.test(number));
+  return isCode && findDates(text).length === 0 ? number : null;
 }

@@ -1,8 +1,7 @@
 import type { DocumentFields } from '../../document';
 import { findDates } from './find-dates';
 import { findTaxCode, parseLabelledTaxCode } from './find-tax-code';
-import { findValue, type LabelledRow } from './find-values';
-import type { LabelKind } from './label-phrases';
+import { findValue, hasLabel, type LabelledRow } from './find-values';
 import {
   parseDate,
   parseDocumentNumber,
@@ -17,10 +16,6 @@ type PrintedDates = Pick<DocumentFields, 'birthDate' | 'issueDate' | 'expiryDate
 
 /** In text heights, beyond the first and the last label. */
 const DOCUMENT_MARGIN = 3;
-
-function hasLabel({ labels }: LabelledRow, kind: LabelKind): boolean {
-  return labels.some(label => label.kind === kind);
-}
 
 /** Excludes the text above and below the document, for values that no label identifies. */
 function listRowsAmongLabels(rows: LabelledRow[]): LabelledRow[] {

@@ -87,8 +87,9 @@ function mayHaveLostLetters(split: NameSplit, { misreadFillers }: MrzSegments): 
   if (!letter) {
     return false;
   }
+  const otherFaults = misreadFillers + split.separator.replace(/</g, '');
   // Many names end in E or S, so those need the same fault elsewhere in the zone.
-  return 'ES'.includes(letter) ? !misreadFillers.includes(letter) : misreadFillers === '';
+  return 'ES'.includes(letter) ? !otherFaults.includes(letter) : otherFaults === '';
 }
 
 /** The tax code settles a difference of one letter when it agrees with exactly one source. */
