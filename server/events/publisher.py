@@ -32,8 +32,10 @@ def publish_events(
     }
 
     async def send_message() -> None:
+        # The first lookup imports the backend, which must not count towards the timeout.
+        channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
         async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-            await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(get_group_name(user_id), message)
+            await channel_layer.group_send(get_group_name(user_id), message)
 
     # With robust=True, Django logs a channel layer failure and the committed write still succeeds.
     transaction.on_commit(lambda: async_to_sync(send_message)(), robust=True)
