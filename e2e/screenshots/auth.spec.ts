@@ -1,5 +1,5 @@
 import { createAccount } from '../support/account';
-import { closeApp, openSignedInApp } from '../support/device';
+import { openSignedInApp, writeStoredSlice } from '../support/device';
 import { test } from './fixtures';
 
 test('sign-in', async ({ app, page }) => {
@@ -62,8 +62,8 @@ test('business loading', async ({ app, page }) => {
 });
 
 test('crash', async ({ app, page }) => {
-  await closeApp(page);
-  await page.evaluate(() => localStorage.setItem('state:persist:members', '{"ids":"null"}'));
+  // An id without its member passes the top-level check of stored state, and fails in rendering.
+  await writeStoredSlice(page, 'members', { ids: ['missing'], entities: {}, syncedAt: 1 });
   await app.holdRequests('/members');
   await openSignedInApp(page, await createAccount());
   await app.saveScreenshots('crash', app.t('crash.title'));

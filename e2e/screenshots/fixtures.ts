@@ -2,7 +2,7 @@ import path from 'node:path';
 import { test as baseTest, type Route } from '@playwright/test';
 import type { Language } from '../../src/i18n/languages';
 import { AppDriver } from '../support/app-driver';
-import { closeApp } from '../support/device';
+import { closeApp, writeStoredSlice } from '../support/device';
 import { API_URL, REPOSITORY_ROOT } from '../support/environment';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'build/screenshots');
@@ -57,9 +57,8 @@ class ScreenshotDriver extends AppDriver {
 export const test = baseTest.extend<{ app: ScreenshotDriver }>({
   app: async ({ page }, provide, { project }) => {
     await closeApp(page);
-    await page.evaluate(() =>
-      localStorage.setItem('state:persist:preferences', JSON.stringify({ appearance: '"system"' })),
-    );
+    const preferences = { language: 'system', appearance: 'system', notificationOffer: 'not_due' };
+    await writeStoredSlice(page, 'preferences', preferences);
     await provide(new ScreenshotDriver(page, project.name as Language));
   },
 });

@@ -8,6 +8,14 @@ export async function closeApp(page: Page): Promise<void> {
   await page.goto('/closed');
 }
 
+/** Quits the app and replaces a slice. redux-persist serializes each property separately. */
+export async function writeStoredSlice(page: Page, name: string, state: object): Promise<void> {
+  const properties = Object.entries(state).map(([key, value]) => [key, JSON.stringify(value)]);
+  const entry = [`state:persist:${name}`, JSON.stringify(Object.fromEntries(properties))] as const;
+  await closeApp(page);
+  await page.evaluate(([key, json]) => localStorage.setItem(key, json), entry);
+}
+
 /**
  * Starts the app with a stored session and an empty cache. With the default `deviceId`, the page
  * is the device of `account`: it shares its session, and holds the plan after `buyPlan`.
@@ -23,14 +31,15 @@ export async function openSignedInApp(
     signInCode,
     tokens: deviceId === account.deviceId ? tokens : null,
   };
-  // redux-persist serializes each property of a slice separately.
-  const session = { isSignedIn: 'true', isSignInCodeSaved: 'true' };
   const storageEntries = Object.entries({
     'device-id': deviceId,
     'secret:credentials': JSON.stringify(credentials),
-    'state:persist:session': JSON.stringify(session),
   });
-  await closeApp(page);
+  await writeStoredSlice(page, 'session', {
+    isSignedIn: true,
+    isSignInCodeSaved: true,
+    endReason: null,
+  });
   await page.evaluate(
     entries => entries.forEach(entry => localStorage.setItem(...entry)),
     storageEntries,

@@ -2,7 +2,7 @@ import type { Member, MemberDocument } from '../types/api';
 import type { DocumentFields } from './document';
 import { foldName, normalizeCode } from './text';
 
-export type IdentityField = 'surname' | 'givenNames' | 'birthDate';
+type IdentityField = 'surname' | 'givenNames' | 'birthDate';
 
 /** A `name` match may be a namesake, so it does not block an enrolment. */
 export type DuplicateReason = 'document' | 'tax_code' | 'name';

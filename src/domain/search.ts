@@ -4,7 +4,7 @@ import { foldName, normalizeCode } from './text';
 
 const MIN_QUERY_LENGTH = 2;
 
-export interface SearchEntry {
+interface SearchEntry {
   member: Member;
   surnameKey: string;
   givenNamesKey: string;

@@ -3,7 +3,7 @@ import { createAction, isAnyOf } from '@reduxjs/toolkit';
 export type SessionEndReason = 'signed_out' | 'revoked' | 'business_deleted';
 
 /** `issued` means that the server has just created the account. */
-export type CodeSource = 'typed' | 'stored' | 'issued';
+type CodeSource = 'typed' | 'stored' | 'issued';
 
 export const sessionStarted = createAction<{ codeSource: CodeSource }>('session/started');
 

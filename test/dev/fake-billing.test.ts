@@ -1,20 +1,8 @@
 import { type BillingOutcome, createFakeBilling } from '../../dev/fake-billing';
-
-function createMemoryStorage() {
-  const values = new Map<string, string>();
-  return {
-    getItem: async (key: string) => values.get(key) ?? null,
-    async setItem(key: string, value: string) {
-      values.set(key, value);
-    },
-    async removeItem(key: string) {
-      values.delete(key);
-    },
-  };
-}
+import { FakeStorage } from '../support/fake-storage';
 
 function createBilling(outcome: BillingOutcome = 'success') {
-  return createFakeBilling({ storage: createMemoryStorage(), getOutcome: () => outcome });
+  return createFakeBilling({ storage: new FakeStorage(), getOutcome: () => outcome });
 }
 
 describe('createFakeBilling', () => {
@@ -28,7 +16,7 @@ describe('createFakeBilling', () => {
   });
 
   it('completes a purchase with a development receipt by default', async () => {
-    const billing = createFakeBilling({ storage: createMemoryStorage() });
+    const billing = createFakeBilling({ storage: new FakeStorage() });
 
     const purchase = await billing.purchase('starter_yearly');
 
@@ -50,7 +38,7 @@ describe('createFakeBilling', () => {
   it.each(['restore', 'currentEntitlement'] as const)(
     'returns the stored purchase from %s after a restart',
     async method => {
-      const storage = createMemoryStorage();
+      const storage = new FakeStorage();
       const purchase = await createFakeBilling({ storage }).purchase('starter_monthly');
 
       const storedPurchase = await createFakeBilling({ storage })[method]();

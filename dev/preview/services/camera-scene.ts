@@ -1,3 +1,4 @@
+import { getFrameSize } from '../../../src/services/camera/frame';
 import { PHOTO_WIDTH } from '../../specimens/svg';
 import { createCanvasContext, encodeJpeg, loadImage } from '../canvas';
 
@@ -6,15 +7,12 @@ interface ViewSize {
   height: number;
 }
 
-/** The view's width minus that of the document frame that the capture screen draws, in points. */
-const FRAME_MARGIN = 56;
-
 /**
  * Returns a JPEG data URI with the aspect ratio of `viewSize`: a dark desk, with the image at
  * `imageUri` centred and as wide as the document frame. A null `imageUri` leaves the desk blank.
  */
 export async function renderScene(imageUri: string | null, viewSize: ViewSize): Promise<string> {
-  const scale = PHOTO_WIDTH / (viewSize.width - FRAME_MARGIN);
+  const scale = PHOTO_WIDTH / getFrameSize('card_front', viewSize.width).width;
   const context = createCanvasContext(viewSize.width * scale, viewSize.height * scale);
   drawDesk(context);
   if (imageUri !== null) {

@@ -5,7 +5,7 @@ import type { LabelKind } from './print/label-phrases';
 
 export type CaptureProblem = 'no_document' | 'unreadable' | 'same_side' | 'wrong_side';
 
-export type CaptureAssessment =
+type CaptureAssessment =
   | { status: 'rejected'; reason: CaptureProblem }
   | { status: 'incomplete'; capturedTarget: CaptureTarget; nextTarget: CaptureTarget }
   | { status: 'complete'; capturedTarget: CaptureTarget };

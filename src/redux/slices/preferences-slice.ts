@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LanguagePreference } from '../../i18n/languages';
 import { draftConfirmed } from './enrolment-slice';
 
-export type AppearancePreference = 'dark' | 'light' | 'system';
+type AppearancePreference = 'dark' | 'light' | 'system';
 
 interface PreferencesState {
   language: LanguagePreference;
