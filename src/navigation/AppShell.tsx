@@ -6,6 +6,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ToastHost } from '../components/feedback/ToastHost';
 import { SheetProvider } from '../components/sheets/SheetProvider';
 import { useClock } from '../hooks/use-clock';
+import { ReducedMotionContext, useSystemReducedMotion } from '../hooks/use-reduced-motion';
 import { useServices } from '../hooks/use-services';
 import { createI18n } from '../i18n/create-i18n';
 import { resolveLanguage } from '../i18n/languages';
@@ -14,7 +15,7 @@ import { CrashScreen } from '../screens/CrashScreen';
 import { THEMES } from '../themes/themes';
 import { RootNavigator } from './RootNavigator';
 
-/** Applies the language and the theme to everything that the app draws. */
+/** Applies the language, the theme and the motion setting to everything that the app draws. */
 export function AppShell(): ReactElement {
   const { device, sharing } = useServices();
   const preferences = useStoreSelector(state => state.preferences);
@@ -23,6 +24,7 @@ export function AppShell(): ReactElement {
   const theme = THEMES[preferences.appearance === 'system' ? systemScheme : preferences.appearance];
   const language = resolveLanguage(preferences.language, device.getLanguageCodes());
   const i18n = useMemo(() => createI18n(language), [language]);
+  const isMotionReduced = useSystemReducedMotion();
   useClock();
 
   useEffect(() => {
@@ -35,15 +37,17 @@ export function AppShell(): ReactElement {
     <I18nextProvider i18n={i18n}>
       <ThemeProvider value={theme}>
         <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-        <ErrorBoundary Fallback={CrashScreen}>
-          {/* The key removes every open screen and sheet when the session starts or ends. */}
-          <NavigationContainer key={String(isSignedIn)} theme={theme}>
-            <SheetProvider>
-              <RootNavigator />
-            </SheetProvider>
-          </NavigationContainer>
-        </ErrorBoundary>
-        <ToastHost />
+        <ReducedMotionContext value={isMotionReduced}>
+          <ErrorBoundary Fallback={CrashScreen}>
+            {/* The key removes every open screen and sheet when the session starts or ends. */}
+            <NavigationContainer key={String(isSignedIn)} theme={theme}>
+              <SheetProvider>
+                <RootNavigator />
+              </SheetProvider>
+            </NavigationContainer>
+          </ErrorBoundary>
+          <ToastHost />
+        </ReducedMotionContext>
       </ThemeProvider>
     </I18nextProvider>
   );
