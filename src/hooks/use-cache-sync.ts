@@ -2,17 +2,20 @@ import { useEffect } from 'react';
 import { useGetEntitlementQuery } from '../redux/api/entitlement-api';
 import { useListMembersQuery } from '../redux/api/members-api';
 import { useStoreDispatch, useStoreSelector } from '../redux/hooks';
-import { selectToday } from '../redux/selectors';
+import { selectIsOffline, selectToday } from '../redux/selectors';
 import { connectionLost } from '../redux/slices/connection-slice';
 import { refreshCache, startLiveUpdates } from '../redux/thunks/sync';
 import { useIsForeground } from './use-is-foreground';
 import { useServices } from './use-services';
+
+const OFFLINE_RETRY_INTERVAL_MS = 30_000;
 
 /** Keeps the cache current: on launch, foreground, midnight, reconnection and live events. */
 export function useCacheSync(): void {
   const dispatch = useStoreDispatch();
   const { network } = useServices();
   const isForeground = useIsForeground();
+  const isOffline = useStoreSelector(selectIsOffline);
   const today = useStoreSelector(selectToday);
   useListMembersQuery();
   useGetEntitlementQuery();
@@ -22,6 +25,15 @@ export function useCacheSync(): void {
       dispatch(refreshCache());
     }
   }, [dispatch, isForeground, today]);
+
+  // A timeout or a 5xx response is followed by no reconnection event.
+  useEffect(() => {
+    if (!isForeground || !isOffline) {
+      return;
+    }
+    const timer = setInterval(() => dispatch(refreshCache()), OFFLINE_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, isForeground, isOffline]);
 
   useEffect(
     () => (isForeground ? dispatch(startLiveUpdates()) : undefined),
