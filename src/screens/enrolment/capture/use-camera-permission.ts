@@ -14,7 +14,10 @@ export function useCameraPermission(): CameraPermission {
 
   useEffect(() => {
     if (permission === 'pending') {
-      camera.requestPermission().then(isGranted => setPermission(isGranted ? 'granted' : 'denied'));
+      camera
+        .requestPermission()
+        .catch(() => false)
+        .then(isGranted => setPermission(isGranted ? 'granted' : 'denied'));
     }
   }, [camera, permission]);
 
