@@ -17,6 +17,9 @@ export function useNotificationOffer(): void {
 
   const offerNotifications = useEffectEvent(async () => {
     dispatch(preferencesChanged({ notificationOffer: 'shown' }));
+    if (isGranted) {
+      return;
+    }
     const isAccepted = await askConfirmation({
       title: t('notifications.offerTitle'),
       message: t('notifications.offerMessage'),
@@ -29,7 +32,7 @@ export function useNotificationOffer(): void {
   });
 
   useEffect(() => {
-    if (isDue && isFocused && isGranted === false) {
+    if (isDue && isFocused && isGranted !== undefined) {
       offerNotifications();
     }
   }, [isDue, isFocused, isGranted]);
