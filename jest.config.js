@@ -14,10 +14,24 @@ const ESM_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const UI_TEST_PATTERN = '/test/(components|phone|screens)/.+\\.test\\.tsx?$';
+
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  testTimeout: 60000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    { ...sharedConfig, displayName: 'unit', testPathIgnorePatterns: [UI_TEST_PATTERN] },
+    {
+      ...sharedConfig,
+      displayName: 'ui',
+      testRegex: UI_TEST_PATTERN,
+      setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.ts'],
+    },
+  ],
 };
