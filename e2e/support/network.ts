@@ -30,8 +30,8 @@ export function recordOutgoingMessages(page: Page): string[] {
 }
 
 /**
- * Call it before the app starts. It resolves after the refetch that follows the socket's `ready`
- * event, so that a later change can reach the app only through an event.
+ * Call it before the socket opens. It resolves after the refetch that follows the `ready` event,
+ * so that a later change can reach the app only through an event.
  */
 export async function waitForLiveUpdates(page: Page): Promise<void> {
   let isSocketReady = false;
