@@ -1,13 +1,13 @@
 import { expect, type Page } from '@playwright/test';
+import { readDeviceStorage } from './device';
 
 /** Serializes localStorage, sessionStorage, the cookies and the navigation state. */
 export async function dumpTextStorage(page: Page): Promise<string> {
-  const documentState = await page.evaluate(() => [
-    { ...localStorage },
-    { ...sessionStorage },
-    window.history.state,
+  return JSON.stringify([
+    await readDeviceStorage(page),
+    await page.evaluate(() => [{ ...sessionStorage }, window.history.state]),
+    await page.context().cookies(),
   ]);
-  return JSON.stringify([documentState, await page.context().cookies()]);
 }
 
 /** Names the origin's IndexedDB databases, caches, service workers and private files. */
