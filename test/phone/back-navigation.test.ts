@@ -16,6 +16,16 @@ import { buildMember } from '../support/builders';
 import { buildCardSides } from '../support/documents/side-readings';
 import { createDeferredResponse } from '../support/fake-transport';
 
+/** Resolves with the function that lets the server accept the update. */
+async function goBackDuringSave() {
+  const { server } = await renderEditedMember();
+  const response = createDeferredResponse();
+  server.setRoute('PATCH /members/:id', response.promise);
+  await pressButton('Save');
+  await pressAndroidBack();
+  return () => runAndFlush(() => response.resolve(buildMember()));
+}
+
 describe.each([
   ["Android's back button", pressAndroidBack],
   ["iOS's back swipe", swipeBack],
@@ -139,14 +149,19 @@ describe('a prompt that is open when a pending write succeeds', () => {
   });
 
   it('closes with the editor', async () => {
-    const { server } = await renderEditedMember();
-    const response = createDeferredResponse();
-    server.setRoute('PATCH /members/:id', response.promise);
-    await pressButton('Save');
-    await pressAndroidBack();
+    const acceptUpdate = await goBackDuringSave();
 
-    await runAndFlush(() => response.resolve(buildMember()));
+    await acceptUpdate();
 
     expect(queryHeading('Member')).toBeOnTheScreen();
   });
+});
+
+it('closes no other screen when a save succeeds after its editor was left', async () => {
+  const acceptUpdate = await goBackDuringSave();
+  await pressButton('Discard');
+
+  await acceptUpdate();
+
+  expect(queryHeading('Member')).toBeOnTheScreen();
 });

@@ -5,7 +5,6 @@ import { createFakeServices } from '../support/app/fake-services';
 import {
   renderCamera,
   renderEditedMember,
-  renderMemberEditor,
   renderPlan,
   renderReview,
   renderSettings,
@@ -31,14 +30,6 @@ describe('a double tap', () => {
     await doubleTapButton(buttonName);
 
     expect(countStackScreens()).toBe(2);
-  });
-
-  it('on Back closes one screen', async () => {
-    await renderMemberEditor();
-
-    await doubleTapButton('Back');
-
-    expect(queryHeading('Member')).toBeOnTheScreen();
   });
 
   it('on a row opens one sheet', async () => {

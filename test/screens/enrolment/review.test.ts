@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { EXPIRED_CARD } from '../../support/app/fixtures';
 import { renderReview, tickFlagsCheckbox } from '../../support/app/flows';
 import {
@@ -52,6 +52,15 @@ describe('a flag', () => {
 
   it('disables Confirm', async () => {
     await renderReview(EXPIRED_CARD);
+
+    expect(getButton('Confirm member')).toBeDisabled();
+  });
+
+  it('disables Confirm again when the tick is removed', async () => {
+    await renderReview(EXPIRED_CARD);
+    await tickFlagsCheckbox();
+
+    await fireEvent.press(getFlagsCheckbox());
 
     expect(getButton('Confirm member')).toBeDisabled();
   });

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { OFFLINE_MESSAGE } from '../../support/app/fixtures';
 import { renderEditedMember, renderMemberEditor } from '../../support/app/flows';
-import { enterText, pressButton } from '../../support/app/interactions';
+import { enterText, flushUpdates, pressButton } from '../../support/app/interactions';
 import { getFieldMessage, queryHeading, queryToast } from '../../support/app/queries';
 import { buildMember } from '../../support/builders';
 import { buildErrorResponse, buildNetworkFailure } from '../../support/fake-transport';
@@ -53,6 +53,25 @@ it('recomputes the checks during an edit', async () => {
   await enterText('Expiry date', '20/02/2027');
 
   expect(getFieldMessage('Expiry date')).toBe('Document expired');
+});
+
+it('reports an invalid field when it loses the focus', async () => {
+  await renderMemberEditor();
+  await enterText('Issue date', '09/06');
+
+  await fireEvent(screen.getByLabelText('Issue date'), 'blur');
+  await flushUpdates();
+
+  expect(getFieldMessage('Issue date')).toBe('Enter a real date as dd/mm/yyyy');
+});
+
+it('closes the form when another device deletes the member', async () => {
+  const { server } = await renderEditedMember();
+  server.members = [];
+
+  await server.emitEvent('members_changed');
+
+  expect(queryHeading('Member deleted')).toBeOnTheScreen();
 });
 
 it('refuses an empty surname', async () => {

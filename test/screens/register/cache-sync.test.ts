@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../support/app/fake-services';
-import { EXPIRED_MEMBER, MEMBERS, VALID_MEMBER } from '../../support/app/fixtures';
+import { DAY_MS, EXPIRED_MEMBER, MEMBERS, VALID_MEMBER } from '../../support/app/fixtures';
 import {
   advanceTime,
   enterSearchQuery,
@@ -57,6 +57,14 @@ describe('a start without a connection', () => {
     await restartOffline();
 
     expect(screen.getByText('Showing the register as of 10:00.')).toBeOnTheScreen();
+  });
+
+  it('adds the date of the last load on a later day', async () => {
+    await restartOffline();
+
+    await suspendAndResumeApp(DAY_MS);
+
+    expect(screen.getByText('Showing the register as of 01/03/2027, 10:00.')).toBeOnTheScreen();
   });
 
   it('searches the cached register', async () => {

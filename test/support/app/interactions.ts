@@ -35,7 +35,7 @@ export async function pickOption(rowName: Name, optionName: Name) {
   await pressControl('radio', optionName);
 }
 
-/** Both taps arrive before React renders the result of the first. */
+/** The second tap reaches the same element, even if a new screen or sheet has covered it. */
 export async function doubleTapButton(name: Name) {
   const { onClick } = getButton(name).props;
   await runAndFlush(async () => {
