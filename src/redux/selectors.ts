@@ -47,6 +47,13 @@ export function selectRenewedMember(state: StoreState): Member | undefined {
   return draft?.kind === 'renew' ? selectMember(state, draft.memberId) : undefined;
 }
 
+/** True when the server stored the draft, although the response to its submission was lost. */
+export function selectIsDraftStored(state: StoreState): boolean {
+  const draft = selectDraft(state);
+  const documents = (draft && selectMember(state, draft.memberId)?.documents) ?? [];
+  return documents.some(document => document.id === draft?.documentId);
+}
+
 export function selectAccountStage(
   state: StoreState,
 ): 'signed_out' | 'loading' | 'setup' | 'ready' {

@@ -10,15 +10,20 @@ interface EnrolmentState {
   draft: Draft | null;
 }
 
+type DraftIds = Pick<Draft, 'memberId' | 'documentId'>;
+
 const initialState: EnrolmentState = { draft: null };
 
 const { deleteMember, listMembers } = membersApi.endpoints;
 
+function generateIds(): DraftIds {
+  return { memberId: generateUuid(), documentId: generateUuid() };
+}
+
 function createDraft(overrides: Partial<Draft>): Draft {
   return {
     kind: 'enrol',
-    memberId: generateUuid(),
-    documentId: generateUuid(),
+    ...generateIds(),
     startedAt: Date.now(),
     step: overrides.kind === 'renew' ? 'document_type' : 'privacy',
     acknowledgement: null,
@@ -41,13 +46,21 @@ export const enrolmentSlice = createSlice({
     draftChanged(state, { payload }: PayloadAction<Partial<Draft>>) {
       state.draft &&= { ...state.draft, ...payload };
     },
-    /** Returns to an earlier step, and drops what was scanned at or after it. */
-    draftRewound({ draft }, { payload: step }: PayloadAction<DraftStep>) {
-      if (draft) {
-        draft.step = step;
-        draft.firstSide = step === 'second_photo' ? draft.firstSide : null;
-        draft.review = null;
-      }
+    /**
+     * Returns to an earlier step, and drops what was scanned at or after it. The ids change, so the
+     * next scan cannot pass as a correction of a submission whose response was lost.
+     */
+    draftRewound: {
+      prepare: (step: DraftStep) => ({ payload: { step, ...generateIds() } }),
+      reducer({ draft }, { payload }: PayloadAction<DraftIds & { step: DraftStep }>) {
+        if (draft) {
+          draft.step = payload.step;
+          draft.documentId = payload.documentId;
+          draft.memberId = draft.kind === 'enrol' ? payload.memberId : draft.memberId;
+          draft.firstSide = payload.step === 'second_photo' ? draft.firstSide : null;
+          draft.review = null;
+        }
+      },
     },
     draftValuesEdited({ draft }, { payload }: PayloadAction<MemberFormValues>) {
       if (draft?.review) {

@@ -7,7 +7,7 @@ import { useExitGuard } from '../../hooks/use-exit-guard';
 import { usePrompt } from '../../hooks/use-prompt';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreDispatch, useStoreSelector } from '../../redux/hooks';
-import { selectDraft } from '../../redux/selectors';
+import { selectDraft, selectIsDraftStored } from '../../redux/selectors';
 import { draftCleared } from '../../redux/slices/enrolment-slice';
 import { CaptureStep } from './capture/CaptureStep';
 import { DocumentTypeStep } from './DocumentTypeStep';
@@ -20,18 +20,19 @@ export function EnrolmentScreen({ navigation }: ScreenProps<'Enrolment'>): React
   const dispatch = useStoreDispatch();
   const showPrompt = usePrompt();
   const isFocused = useIsFocused();
-  const storedDraft = useStoreSelector(selectDraft);
+  const activeDraft = useStoreSelector(selectDraft);
+  const isDraftStored = useStoreSelector(selectIsDraftStored);
 
   // Clearing the draft closes the screen. The last step stays visible while it slides away.
-  const [draft, setDraft] = useState(storedDraft);
-  if (storedDraft && storedDraft !== draft) {
-    setDraft(storedDraft);
+  const [draft, setDraft] = useState(activeDraft);
+  if (activeDraft && activeDraft !== draft) {
+    setDraft(activeDraft);
   }
 
-  const liftGuard = useExitGuard(storedDraft !== null && hasDraftContent(storedDraft), async () => {
+  const liftGuard = useExitGuard(activeDraft !== null && hasDraftContent(activeDraft), async () => {
     const choice = await showPrompt({
       title: t(`enrolment.discardTitle.${draft?.kind ?? 'enrol'}`),
-      message: t('enrolment.discardMessage'),
+      message: isDraftStored ? t('enrolment.alreadySavedMessage') : t('enrolment.discardMessage'),
       actions: [
         { choice: 'discard', label: t('common.discard'), variant: 'destructive' },
         { choice: 'postpone', label: t('enrolment.finishLater') },
@@ -45,10 +46,10 @@ export function EnrolmentScreen({ navigation }: ScreenProps<'Enrolment'>): React
   });
 
   useEffect(() => {
-    if (!storedDraft && isFocused) {
+    if (!activeDraft && isFocused) {
       navigation.goBack();
     }
-  }, [isFocused, navigation, storedDraft]);
+  }, [isFocused, navigation, activeDraft]);
 
   function openMember(memberId: string): void {
     liftGuard();

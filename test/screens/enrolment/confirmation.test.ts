@@ -7,6 +7,7 @@ import {
   OFFLINE_MESSAGE,
 } from '../../support/app/fixtures';
 import {
+  captureSide,
   confirmWithPendingResponse,
   renderMemberDetail,
   renderReview,
@@ -16,6 +17,7 @@ import { countStackScreens } from '../../support/app/phone';
 import { getButton, listSurnames, queryHeading, queryToast } from '../../support/app/queries';
 import { renderSignedInApp } from '../../support/app/render-app';
 import { buildEntitlement } from '../../support/builders';
+import { buildCardSides } from '../../support/documents/side-readings';
 import { buildErrorResponse, buildNetworkFailure } from '../../support/fake-transport';
 
 describe('a confirmed enrolment', () => {
@@ -76,20 +78,47 @@ describe('a failed request', () => {
     expect(queryToast()).toHaveTextContent(message);
     expect(screen.getByLabelText('Place of birth')).toHaveDisplayValue('Monza');
   });
+});
 
-  it('gives one member when it is repeated after a lost response', async () => {
-    const { server } = await renderReview();
+describe('a lost response', () => {
+  async function confirmWithLostResponse() {
+    const services = await renderReview();
+    const { server } = services;
     server.setRoute('POST /members', ({ body }) => {
       server.enrolMember(body as EnrolmentRequest);
       return buildNetworkFailure();
     });
     await pressButton('Confirm member');
     server.resetRoutes();
+    return services;
+  }
+
+  it('gives one member when the request is repeated', async () => {
+    await confirmWithLostResponse();
 
     await pressButton('Confirm member');
 
     expect(listSurnames()).toEqual(['Bianchi']);
     expect(queryHeading(BUSINESS_NAME)).toBeOnTheScreen();
+  });
+
+  it('makes a new scan a duplicate of the stored member', async () => {
+    const { documentReader } = await confirmWithLostResponse();
+    documentReader.sides = buildCardSides().slice(1);
+
+    await pressButton('Back');
+    await pressButton('Retake');
+    await captureSide();
+
+    expect(queryHeading('Already in the register')).toBeOnTheScreen();
+  });
+
+  it('makes Discard say that the member was saved', async () => {
+    await confirmWithLostResponse();
+
+    await pressButton('Discard');
+
+    expect(screen.getByText(/^Your last attempt was saved/)).toBeOnTheScreen();
   });
 });
 
