@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../components/feedback/announce';
 
 /** Has TalkBack or VoiceOver speak `message` each time it changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
   }, [message]);
 }

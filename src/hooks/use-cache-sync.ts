@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useGetEntitlementQuery } from '../redux/api/entitlement-api';
 import { useListMembersQuery } from '../redux/api/members-api';
 import { useStoreDispatch, useStoreSelector } from '../redux/hooks';
@@ -17,6 +17,7 @@ export function useCacheSync(): void {
   const isForeground = useIsForeground();
   const isOffline = useStoreSelector(selectIsOffline);
   const today = useStoreSelector(selectToday);
+  const [hasNetwork, setHasNetwork] = useState(true);
   useListMembersQuery();
   useGetEntitlementQuery();
 
@@ -36,13 +37,14 @@ export function useCacheSync(): void {
   }, [dispatch, isForeground, isOffline]);
 
   useEffect(
-    () => (isForeground ? dispatch(startLiveUpdates()) : undefined),
-    [dispatch, isForeground],
+    () => (isForeground && hasNetwork ? dispatch(startLiveUpdates()) : undefined),
+    [dispatch, hasNetwork, isForeground],
   );
 
   useEffect(
     () =>
       network.subscribeToConnection(isConnected => {
+        setHasNetwork(isConnected);
         if (isConnected) {
           dispatch(refreshCache());
         } else {

@@ -1,28 +1,26 @@
 import { NavigationContainer, ThemeProvider } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ToastHost } from '../components/feedback/ToastHost';
 import { SheetProvider } from '../components/sheets/SheetProvider';
 import { useClock } from '../hooks/use-clock';
+import { usePreferredTheme } from '../hooks/use-preferred-theme';
 import { ReducedMotionContext, useSystemReducedMotion } from '../hooks/use-reduced-motion';
 import { useServices } from '../hooks/use-services';
 import { createI18n } from '../i18n/create-i18n';
 import { resolveLanguage } from '../i18n/languages';
 import { useStoreSelector } from '../redux/hooks';
 import { CrashScreen } from '../screens/CrashScreen';
-import { THEMES } from '../themes/themes';
 import { RootNavigator } from './RootNavigator';
 
 /** Applies the language, the theme and the motion setting to everything that the app draws. */
 export function AppShell(): ReactElement {
   const { device, sharing } = useServices();
-  const preferences = useStoreSelector(state => state.preferences);
+  const languagePreference = useStoreSelector(state => state.preferences.language);
   const isSignedIn = useStoreSelector(state => state.session.isSignedIn);
-  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
-  const theme = THEMES[preferences.appearance === 'system' ? systemScheme : preferences.appearance];
-  const language = resolveLanguage(preferences.language, device.getLanguageCodes());
+  const theme = usePreferredTheme();
+  const language = resolveLanguage(languagePreference, device.getLanguageCodes());
   const i18n = useMemo(() => createI18n(language), [language]);
   const isMotionReduced = useSystemReducedMotion();
   useClock();
@@ -36,7 +34,6 @@ export function AppShell(): ReactElement {
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider value={theme}>
-        <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
         <ReducedMotionContext value={isMotionReduced}>
           <ErrorBoundary Fallback={CrashScreen}>
             {/* The key removes every open screen and sheet when the session starts or ends. */}

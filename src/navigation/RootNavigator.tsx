@@ -1,3 +1,4 @@
+import { useTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useGetBusinessQuery } from '../redux/api/business-api';
@@ -24,11 +25,12 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 export function RootNavigator(): ReactElement {
   const stage = useStoreSelector(selectAccountStage);
+  const statusBarStyle = useTheme().dark ? 'light' : 'dark';
   useGetBusinessQuery(undefined, { skip: stage === 'signed_out' });
 
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
         {stage === 'signed_out' && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {stage === 'loading' && (
           <Stack.Screen name="BusinessLoading" component={BusinessLoadingScreen} />

@@ -1,22 +1,19 @@
-import { NativeModules } from 'react-native';
+import { Appearance } from 'react-native';
 import { openCamera, renderSettings } from '../support/app/flows';
 import { pickOption, pressButton } from '../support/app/interactions';
 import { setSystemColorScheme } from '../support/app/phone';
+import { listHostElements } from '../support/app/queries';
+
+function getStatusBarStyle() {
+  return listHostElements('RNSScreen').at(-1)!.props.statusBarStyle;
+}
 
 describe('the status bar', () => {
-  // StatusBar sends only a style that differs from the last one, also across tests.
-  let barStyle: string;
-  beforeAll(() => {
-    NativeModules.StatusBarManager.setStyle.mockImplementation((style: string) => {
-      barStyle = style;
-    });
-  });
-
   it.each([
-    ['Light', 'dark', 'dark-content'],
-    ['Dark', 'light', 'light-content'],
-    ['System', 'light', 'dark-content'],
-    ['System', 'dark', 'light-content'],
+    ['Light', 'dark', 'dark'],
+    ['Dark', 'light', 'light'],
+    ['System', 'light', 'dark'],
+    ['System', 'dark', 'light'],
   ] as const)(
     'with the %s theme on a %s system is %s',
     async (appearance, scheme, expectedStyle) => {
@@ -25,7 +22,7 @@ describe('the status bar', () => {
 
       await pickOption(/^Appearance/, appearance);
 
-      expect(barStyle).toBe(expectedStyle);
+      expect(getStatusBarStyle()).toBe(expectedStyle);
     },
   );
 
@@ -39,7 +36,7 @@ describe('the status bar', () => {
     it('is light over the camera', async () => {
       await openCamera();
 
-      expect(barStyle).toBe('light-content');
+      expect(getStatusBarStyle()).toBe('light');
     });
 
     it('is dark again after the camera', async () => {
@@ -47,7 +44,19 @@ describe('the status bar', () => {
 
       await pressButton('Back');
 
-      expect(barStyle).toBe('dark-content');
+      expect(getStatusBarStyle()).toBe('dark');
     });
   });
+});
+
+it.each([
+  ['Light', 'light'],
+  ['System', 'auto'],
+])('applies the %s theme to system surfaces', async (appearance, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderSettings();
+
+  await pickOption(/^Appearance/, appearance);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });

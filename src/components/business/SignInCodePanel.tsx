@@ -11,6 +11,8 @@ import { Card } from '../layout/Card';
 import { Typography } from '../text/Typography';
 
 const LINE_LENGTH = SIGN_IN_CODE_LENGTH / 2;
+// The code is already large, and each line must fit the narrowest phone.
+const CODE_FONT_SCALE = 1.15;
 
 export function SignInCodePanel(): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +27,7 @@ export function SignInCodePanel(): ReactElement {
           selectable
           aria-label={[...code].join(' ')}
           font="mono"
+          maxFontSizeMultiplier={CODE_FONT_SCALE}
           isCentered
           style={styles.code}
         >

@@ -1,4 +1,3 @@
-import { useTheme } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -28,7 +27,6 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { dark: isDark } = useTheme();
 
   return (
     <View style={[styles.field, { backgroundColor: colors[color] }]}>
@@ -39,7 +37,6 @@ export function SearchField({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onChangeText={onChange}
         placeholder={placeholder}

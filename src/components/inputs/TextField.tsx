@@ -1,4 +1,3 @@
-import { useTheme } from '@react-navigation/native';
 import { type ReactElement, type Ref, useContext, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE } from '../../constants/layout';
@@ -27,8 +26,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
-  const { dark: isDark } = useTheme();
-  const focusedInput = useContext(FocusedInputContext);
+  const setFocusedInput = useContext(FocusedInputContext);
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = colors[message?.tone ?? (isFocused ? 'success' : color)];
 
@@ -40,14 +38,13 @@ export function TextField({
         autoCapitalize={isCode ? 'characters' : 'words'}
         autoComplete="off"
         autoCorrect={false}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={event => {
-          focusedInput.current = event.currentTarget as TextInputInstance;
+          setFocusedInput(event.currentTarget as TextInputInstance);
           setIsFocused(true);
         }}
         onBlur={event => {
-          focusedInput.current = null;
+          setFocusedInput(null);
           setIsFocused(false);
           onBlur?.(event);
         }}

@@ -1,5 +1,5 @@
-import { createContext, type RefObject } from 'react';
+import { createContext } from 'react';
 import type { HostInstance } from 'react-native';
 
-/** An input records itself here while focused, for the enclosing `ScrollContent` to reveal. */
-export const FocusedInputContext = createContext<RefObject<HostInstance | null>>({ current: null });
+/** An input reports itself on focus, and null on blur, for `ScrollContent` to keep it visible. */
+export const FocusedInputContext = createContext<(input: HostInstance | null) => void>(() => {});

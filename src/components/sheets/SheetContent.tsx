@@ -22,7 +22,7 @@ export function SheetContent({
   useAnnouncement(title);
   return (
     <>
-      <ScrollContent style={[styles.block, styles.content]}>
+      <ScrollContent isContentSized style={[styles.block, styles.content]}>
         <Typography role="heading" variant="heading">
           {title}
         </Typography>

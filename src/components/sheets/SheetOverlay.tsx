@@ -65,7 +65,8 @@ export function SheetOverlay<Result>({
   const [swipeResponder] = useState(() =>
     PanResponder.create({
       onMoveShouldSetPanResponder: (_, gesture) => isDismissSwipe(gesture),
-      onPanResponderGrant: dismissSheet,
+      // Not on grant: React Native reports a grant even when a scrolling list keeps the gesture.
+      onPanResponderRelease: dismissSheet,
     }),
   );
 

@@ -11,8 +11,10 @@ import { CheckList } from '../../components/members/CheckList';
 import { Icon } from '../../components/text/Icon';
 import { Typography } from '../../components/text/Typography';
 import { SPACING } from '../../constants/layout';
+import { STATUS_TONES } from '../../constants/tones';
 import { getCountryName } from '../../domain/countries';
 import { formatDate } from '../../domain/date-text';
+import { useExpiryStatus } from '../../hooks/use-expiry-status';
 import { useLanguage } from '../../hooks/use-language';
 import { describeChecks } from '../../i18n/describe-checks';
 import { formatExpiryDate } from '../../i18n/describe-expiry';
@@ -29,6 +31,7 @@ export function DocumentRow({ document }: DocumentRowProps): ReactElement {
   const language = useLanguage();
   const [isExpanded, setIsExpanded] = useState(false);
   const { current: isCurrent, expiryDate, issueDate, overriddenFlags, type } = document;
+  const tone = STATUS_TONES[useExpiryStatus(expiryDate)];
   const color = isCurrent ? 'text' : 'textSecondary';
   const dates = [issueDate && formatDate(issueDate), formatExpiryDate(t, expiryDate)];
 
@@ -41,7 +44,7 @@ export function DocumentRow({ document }: DocumentRowProps): ReactElement {
       >
         <Icon
           source={type === 'passport' ? BookUser : IdCard}
-          color={isCurrent ? 'success' : color}
+          color={isCurrent ? tone : color}
           size={24}
         />
         <View style={styles.text}>
@@ -49,7 +52,7 @@ export function DocumentRow({ document }: DocumentRowProps): ReactElement {
             <Typography font="mono" color={color}>
               {document.number}
             </Typography>
-            {isCurrent && <Chip tone="success" label={t('member.currentDocument')} />}
+            {isCurrent && <Chip tone={tone} label={t('member.currentDocument')} />}
           </View>
           <Typography variant="caption" color="textSecondary">
             {t(`documentTypes.${type}`)} · {getCountryName(document.issuingCountry, language)}

@@ -150,6 +150,15 @@ describe('the event socket', () => {
     expect(server.sockets).toMatchObject([{ isClosed: true }, { isClosed: false }]);
   });
 
+  it('reopens without a backoff when the network returns', async () => {
+    const { network, server } = await renderSignedInApp();
+    await network.emitConnection(false);
+
+    await network.emitConnection(true);
+
+    expect(server.sockets).toMatchObject([{ isClosed: true }, { isClosed: false }]);
+  });
+
   it('stays open under a system dialog', async () => {
     const { server } = await renderSignedInApp();
 

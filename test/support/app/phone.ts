@@ -88,5 +88,7 @@ export function countStackScreens() {
 }
 
 export function listAnnouncements() {
-  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.map(([text]) => text);
+  return jest
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+    .mock.calls.map(([text]) => text);
 }

@@ -1,6 +1,6 @@
 import { ThemeProvider, useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type Draft, getCaptureTarget } from '../../../domain/draft';
 import { useIsForeground } from '../../../hooks/use-is-foreground';
 import { useServices } from '../../../hooks/use-services';
@@ -10,6 +10,7 @@ import { THEMES } from '../../../themes/themes';
 import { CameraDenied } from './CameraDenied';
 import { CaptureOverlay, type CameraStatus } from './CaptureOverlay';
 import { useCameraPermission } from './use-camera-permission';
+import { useLightStatusBar } from './use-light-status-bar';
 
 interface CaptureStepProps {
   draft: Draft;
@@ -25,6 +26,7 @@ export function CaptureStep({ draft }: CaptureStepProps): ReactElement {
   const [status, setStatus] = useState<CameraStatus>('starting');
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  useLightStatusBar(permission !== 'denied');
   const target = getCaptureTarget(draft);
 
   function handleReady(capabilities: { hasTorch: boolean }): void {
@@ -38,7 +40,6 @@ export function CaptureStep({ draft }: CaptureStepProps): ReactElement {
   return (
     <ThemeProvider value={THEMES.dark}>
       <View style={styles.container}>
-        {isFocused && <StatusBar barStyle="light-content" />}
         {permission === 'granted' && status !== 'failed' && (
           <View style={StyleSheet.absoluteFill}>
             <Viewfinder
