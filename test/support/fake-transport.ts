@@ -7,7 +7,7 @@ import axios, {
 import type { ApiTransport } from '../../src/services/api/transport';
 import type { ErrorResponse } from '../../src/types/api';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** The method and the path, such as `DELETE /members/member-1`. */
   route: string;
   body: Record<string, unknown> | undefined;
