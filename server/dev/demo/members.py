@@ -1,8 +1,8 @@
 """Turns a row of members.csv into a member. The row's age and expiries count from today."""
 
-from datetime import date, datetime, timedelta
+from datetime import date, datetime, time, timedelta
 from random import Random
-from uuid import uuid4
+from uuid import UUID, uuid5
 
 from django.utils import timezone
 from stdnum.it.codicefiscale import calc_check_digit
@@ -21,6 +21,7 @@ from members.models import (
 )
 
 ADULT_AGE = 18
+SECOND_NOTICE_AGE_DAYS = 340
 NO_EXPIRY_DATE = date(9999, 1, 1)
 TAX_CODE_MONTH_LETTERS = "ABCDEHLMPRST"
 CADASTRAL_CODES = {
@@ -43,14 +44,20 @@ CADASTRAL_CODES = {
 Row = dict[str, str]
 
 
+def derive_member_id(business: Business, row: Row) -> UUID:
+    return uuid5(business.pk, row["surname"])
+
+
 def create_demo_member(business: Business, row: Row) -> None:
+    """Create the member with the same ids at every load, and with `updated_at == created_at`."""
     random = Random(row["surname"])
     # Enrolments are 100 to 395 days old, and those that were later renewed at least 250.
     min_age_days = 250 if row["old_days_to_expiry"] else 100
-    enrolled_at = timezone.now() - timedelta(days=random.randint(min_age_days, 395))
+    enrolment_age_days = random.randint(min_age_days, 395)
+    enrolled_at = build_timestamp(-enrolment_age_days)
     birth_date = add_days_to_today(-round(int(row["age"]) * 365.25) - random.randint(5, 300))
     member = business.members.create(
-        id=uuid4(),
+        id=derive_member_id(business, row),
         surname=row["surname"],
         given_names=row["given_names"],
         birth_date=birth_date,
@@ -61,9 +68,12 @@ def create_demo_member(business: Business, row: Row) -> None:
         guardian_name=row["guardian_name"],
         created_at=enrolled_at,
     )
+    # create() ignores a value for an auto_now field.
+    business.members.filter(pk=member.pk).update(updated_at=enrolled_at)
     Consent.objects.create(
+        id=uuid5(member.pk, "consent"),
         member=member,
-        notice_version=business.privacy_notices.filter(created_at__lte=enrolled_at).count(),
+        notice_version=1 if enrolment_age_days > SECOND_NOTICE_AGE_DAYS else 2,
         acknowledged_at=enrolled_at,
         signature_png=draw_signature(row["surname"]) if random.random() < 0.75 else None,
     )
@@ -78,14 +88,14 @@ def create_documents(member: Member, row: Row) -> None:
         old_days = int(row["old_days_to_expiry"])
         history = [
             (VerificationKind.ENROL, member.created_at, add_days_to_today(old_days)),
-            (VerificationKind.RENEW, timezone.now() + timedelta(days=old_days), current_expiry),
+            (VerificationKind.RENEW, build_timestamp(old_days), current_expiry),
         ]
 
     for kind, verified_at, expiry_date in history:
         random = Random(f"{row['surname']} {kind}")
         checks = build_checks(row, expiry_date, verified_at)
         Document.objects.create(
-            id=uuid4(),
+            id=uuid5(member.pk, kind),
             member=member,
             business=member.business,
             type=row["document_type"],
@@ -146,6 +156,11 @@ def estimate_issue_date(row: Row, expiry_date: date, verified_at: datetime) -> d
     validity_years = 5 if int(row["age"]) < ADULT_AGE else 10
     issue_date = expiry_date - timedelta(days=round(validity_years * 365.25))
     return min(issue_date, verified_at.date() - timedelta(days=7))
+
+
+def build_timestamp(day_count: int) -> datetime:
+    """Return 18:00 on the date `day_count` days from today."""
+    return timezone.make_aware(datetime.combine(add_days_to_today(day_count), time(18)))
 
 
 def add_days_to_today(day_count: int) -> date:
