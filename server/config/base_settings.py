@@ -20,11 +20,11 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "common.middleware.log_requests",
+    "common.middleware.disable_caching",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
-    "common.middleware.disable_caching",
 ]
 
 ROOT_URLCONF = "config.urls"

@@ -87,3 +87,12 @@ def test_health_needs_no_session(anonymous_client, method):
 @pytest.mark.parametrize("path", ["/members", "/privacy-notices/9", "/unknown"])
 def test_response_is_not_cacheable(api_client, path):
     assert api_client.get(path)["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize(
+    ("name", "value"), [("ALLOWED_HOSTS", ["localhost"]), ("SECURE_SSL_REDIRECT", True)]
+)
+def test_middleware_response_is_not_cacheable(anonymous_client, settings, name, value):
+    setattr(settings, name, value)
+
+    assert anonymous_client.get("/members?q=rossi")["Cache-Control"] == "no-store"
