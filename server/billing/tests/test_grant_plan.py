@@ -14,7 +14,7 @@ def test_grant_lasts_until_midnight_in_rome(api_client, business):
 def test_grant_prints_the_resulting_entitlement(business):
     output = run_command("grant_plan", business.pk, "starter_yearly", "2090-12-31")
 
-    assert output == "Palestra Aurora: starter_yearly, active, last day 2090-12-31"
+    assert output == "'Palestra Aurora': starter_yearly, active, last day 2090-12-31"
 
 
 def test_granted_plan_can_be_claimed(api_client, business):

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from django.core.management import CommandError
 
+from dev.payloads import build_business_payload
 from tests.support import get_error, post_sign_in, run_command, sign_in
 
 
@@ -10,6 +11,12 @@ def test_find_business_prints_the_id_of_each_match(business, other_business_clie
     output = run_command("find_business", "palestra", "AUR")
 
     assert [line.split()[0] for line in output.splitlines()] == [str(business.pk)]
+
+
+def test_find_business_escapes_control_characters(api_client):
+    api_client.put("/business", build_business_payload(name="Caffè\b Aurora"))
+
+    assert r"Caffè\x08 Aurora" in run_command("find_business", "aurora")
 
 
 def test_find_business_fails_without_a_match(business):

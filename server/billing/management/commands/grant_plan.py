@@ -26,7 +26,7 @@ class Command(BusinessCommand):
             expires_at=timezone.make_aware(datetime.combine(options["last_day"], time.max)),
         )
         self.stdout.write(
-            f"{business.name}: {entitlement.plan}, {entitlement.current_status}, "
+            f"{business.name!r}: {entitlement.plan}, {entitlement.current_status}, "
             f"last day {timezone.localdate(entitlement.expires_at)}"
         )
 

@@ -19,4 +19,5 @@ class Command(BaseCommand):
             raise CommandError(f"No business name contains {name!r}.")
         for business in businesses:
             setup_date = timezone.localdate(business.created_at)
-            self.stdout.write(f"{business.pk}  {setup_date}  {business.name}")
+            # repr escapes control characters, which a terminal would interpret.
+            self.stdout.write(f"{business.pk}  {setup_date}  {business.name!r}")
