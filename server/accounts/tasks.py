@@ -22,7 +22,7 @@ def delete_unused_accounts() -> int:
     unused_accounts = User.objects.filter(
         business__isnull=True, created_at__lt=timezone.now() - settings.UNUSED_ACCOUNT_LIFETIME
     )
-    # Setup holds the same lock. Filtering again under it spares a business created meanwhile.
+    # Setup takes the same lock, so the second filter excludes an account set up concurrently.
     locked_ids = list(unused_accounts.select_for_update(of=["self"]).values_list("pk", flat=True))
     _, row_counts = unused_accounts.filter(pk__in=locked_ids).delete()
     return row_counts.get(User._meta.label, 0)

@@ -2,12 +2,17 @@
 
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from functools import partial
 from threading import Barrier
 
 import pytest
 from django.db import connection
+from django.utils import timezone
 
+from accounts.models import User
+from accounts.services import reset_sign_in_code
+from accounts.tasks import purge_expired_records
 from businesses.models import Business
 from dev.payloads import (
     build_business_payload,
@@ -21,6 +26,7 @@ from tests.support import (
     dump_rows,
     fill_register,
     get_entitlement,
+    get_error,
     post_enrolment,
     post_enrolment_with_document,
     post_renewal,
@@ -173,6 +179,31 @@ def test_old_code_racing_its_replacement_keeps_no_session(api_client, business, 
     run_in_parallel([*old_sign_ins, partial(post_sign_in, signInCode=new_code, deviceId="owner")])
 
     assert business.owner.sessions.get().device_id == "owner"
+
+
+@repeat_race
+def test_purge_racing_setup_keeps_an_acknowledged_business(new_account_client, iteration):
+    User.objects.update(created_at=timezone.now() - timedelta(days=31))
+    setup = partial(new_account_client.put, "/business", build_business_payload())
+
+    response, _ = run_in_parallel([setup, purge_expired_records])
+
+    assert (response.status_code, Business.objects.count()) in [(200, 1), (401, 0)]
+
+
+@pytest.mark.parametrize(
+    ("method", "path"), [("post", "/auth/sign-in-code"), ("delete", "/business")]
+)
+def test_session_revoked_before_the_user_lock_is_refused(api_client, business, method, path):
+    def revoke_before_lock(execute, sql, *args):
+        if 'FROM "accounts_user"' in sql and "FOR UPDATE" in sql:
+            run_in_parallel([partial(reset_sign_in_code, business.owner_id)])
+        return execute(sql, *args)
+
+    with connection.execute_wrapper(revoke_before_lock):
+        response = getattr(api_client, method)(path)
+
+    assert get_error(response) == (401, "invalid_session")
 
 
 def test_list_omits_a_member_deleted_between_its_queries(api_client, second_device_client, member):
