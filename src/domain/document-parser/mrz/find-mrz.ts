@@ -28,6 +28,11 @@ const TD1_DATE_ROW = new RegExp(`^(${DATES})(${STATE}|[A-Z]{2}<)(.*)$`);
 const TWO_ROW_NAME_ROW = new RegExp(`^([PACI1L]).(${STATE})(.*)$`);
 const TWO_ROW_DATE_ROW = new RegExp(`^(${NUMBER})(${DIGIT})(${STATE})(${DATES})(.*)$`);
 
+/** A TD1 date row whose expiry date is fillers, of which OCR may have misread or dropped some. */
+const EMPTY_EXPIRY_DATE = new RegExp(
+  `^(${DATE}${SEX})${FILLER}{2,7}[0O<](?=(?:${STATE})${FILLER})`,
+);
+
 const FILLER_SYMBOLS = /[«‹≤([{>»]/g;
 const PADDING = new RegExp(`(?:<<${FILLER}?<|KKK|\\d<)${FILLER}*(?=.{0,2}$)`);
 
@@ -77,7 +82,7 @@ function alignIssuingState(firstRow: string): string {
 
 function splitThreeRows([numberRow, dateRow, nameRow]: string[]): RawSegments | null {
   const numberMatch = alignIssuingState(numberRow).match(TD1_NUMBER_ROW);
-  const dateMatch = dateRow.match(TD1_DATE_ROW);
+  const dateMatch = dateRow.replace(EMPTY_EXPIRY_DATE, '$1<<<<<<0').match(TD1_DATE_ROW);
   if (!numberMatch || !dateMatch) {
     return null;
   }

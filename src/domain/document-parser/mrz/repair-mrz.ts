@@ -14,7 +14,9 @@ import { verifyMrz } from './verify-mrz';
 type DateField = 'birthDate' | 'expiryDate';
 
 const PADDING = new RegExp(`[<${FILLER_LOOKALIKES}]*$`);
-const PADDING_FROM_FIRST_FILLER = new RegExp(`<[<${FILLER_LOOKALIKES}]*$`);
+
+/** A segment of lookalikes alone is all padding. */
+const PADDING_FROM_FIRST_FILLER = new RegExp(`(?:^|<)[<${FILLER_LOOKALIKES}]*$`);
 
 function swapLookalike(character: string): string {
   return /\d/.test(character) ? convertToLetters(character) : convertToDigits(character);

@@ -18,8 +18,11 @@ const PADDING = new RegExp(`<<<${FILLER}*$|<+$`);
 const ONLY_FILLERS = new RegExp(`^${FILLER}*$`);
 const TRAILING_LOOKALIKE = new RegExp(`<?[${FILLER_LOOKALIKES}]$`);
 
-/** A separator with misread fillers, with a doubled one, and with a dropped one. */
-const FAULTY_SEPARATORS = [`${FILLER}{2}`, `${FILLER}{3}`, '<'].map(
+/**
+ * A separator with misread fillers, with a doubled one, and with a dropped one. A letter other than
+ * K next to a whole separator belongs to a name: the E of `LEONE<<`.
+ */
+const FAULTY_SEPARATORS = [`${FILLER}{2}`, `[<K]${FILLER}[<K]`, '<'].map(
   separator => new RegExp(`(?<=[A-Z])(?=(${separator})[A-Z])`, 'g'),
 );
 

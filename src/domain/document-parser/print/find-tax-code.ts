@@ -57,6 +57,11 @@ function repairTaxCode(text: string): string | null {
   return findUniqueCandidate(candidateGroups, candidate => findTaxCodeProblem(candidate) === null);
 }
 
+/** Text without a digit is not converted, or the parents' names could become a valid code. */
+function hasTaxCodeShape(text: string): boolean {
+  return TAX_CODE_SHAPE.test(countDigits(text) > 0 ? convertByPosition(text) : text);
+}
+
 function resemblesTaxCode(text: string): boolean {
   return (
     countDigits(text) >= MIN_DIGITS &&
@@ -69,9 +74,7 @@ function resemblesTaxCode(text: string): boolean {
  * returned as it was read, so that the checks flag it.
  */
 export function findTaxCode(rows: Row[]): string | null {
-  const runs = rows
-    .flatMap(listWordRuns)
-    .filter(run => TAX_CODE_SHAPE.test(convertByPosition(run)));
+  const runs = rows.flatMap(listWordRuns).filter(hasTaxCodeShape);
   const validCode = runs.map(repairTaxCode).find(Boolean);
   return validCode ?? runs.filter(resemblesTaxCode).map(convertByPosition).at(0) ?? null;
 }

@@ -29,6 +29,9 @@ const SPLIT_COSTS = {
   letterTakenForFiller: 0.1,
 };
 
+/** The word K, or a whole name of one letter that resembles a filler. */
+const FILLER_WORD = new RegExp(`\\bK\\b|^[${FILLER_LOOKALIKES}]$`);
+
 function contradictsTaxCode(field: NameField, name: string, taxCode: string | null): boolean {
   return taxCode !== null && listTaxCodeMismatches(taxCode, { [field]: name }).length > 0;
 }
@@ -76,13 +79,14 @@ function isAmbiguous(field: NameField, split: NameSplit, { misreadFillers }: Mrz
   return (
     wasRepaired ||
     mayHaveLostSeparator ||
+    FILLER_WORD.test(split[field]) ||
     isTruncated(field, split) ||
     (hasLookalike && misreadFillers !== '')
   );
 }
 
 /** DANIEL against DANIELE<< is a misread filler or a cut print. Other misread fillers decide. */
-function mayHaveLostLetters(split: NameSplit, { misreadFillers }: MrzSegments): boolean {
+function mayHaveLostLastLetter(split: NameSplit, { misreadFillers }: MrzSegments): boolean {
   const letter = split.trimmedText.match(/^[A-Z]/)?.[0];
   if (!letter) {
     return false;
@@ -90,6 +94,15 @@ function mayHaveLostLetters(split: NameSplit, { misreadFillers }: MrzSegments): 
   const otherFaults = misreadFillers + split.separator.replace(/</g, '');
   // Many names end in E or S, so those need the same fault elsewhere in the zone.
   return 'ES'.includes(letter) ? !otherFaults.includes(letter) : otherFaults === '';
+}
+
+/** Returns true when a letter that `split` takes for a filler may belong to the name in `field`. */
+function mayHaveLostLetter(field: NameField, split: NameSplit, mrz: MrzSegments): boolean {
+  const isNextToK = split.separator === (field === 'surname' ? 'K<<' : '<<K');
+  return (
+    (isNextToK && !mrz.misreadFillers.includes('K')) ||
+    (field === 'givenNames' && mayHaveLostLastLetter(split, mrz))
+  );
 }
 
 /** The tax code settles a difference of one letter when it agrees with exactly one source. */
@@ -119,15 +132,16 @@ function resolveName(field: NameField, split: NameSplit, sources: NameSources): 
     return { value: mrzName, isUncertain: isAmbiguous(field, split, mrz) };
   }
   const mergedName = mergeSpelling(printedName, split[field], isTruncated(field, split));
-  if (mergedName !== null) {
-    // A long surname can leave the MRZ no room for the given names.
-    const hasOneSource = mrzName === '' && taxCode === null;
-    return {
-      value: mergedName,
-      isUncertain: hasOneSource || (field === 'givenNames' && mayHaveLostLetters(split, mrz)),
-    };
+  if (mergedName === null && isTruncated(field, split) && printedName.length > mrzName.length) {
+    return { value: printedName, isUncertain: true };
   }
-  return resolveDisagreement(field, printedName, mrzName, sources);
+  // A long surname can leave the MRZ no room for the given names.
+  const hasOneSource = mrzName === '' && taxCode === null;
+  const { value, isUncertain } =
+    mergedName === null
+      ? resolveDisagreement(field, printedName, mrzName, sources)
+      : { value: mergedName, isUncertain: hasOneSource };
+  return { value, isUncertain: isUncertain || mayHaveLostLetter(field, split, mrz) };
 }
 
 /** Chooses the interpretation of the MRZ names that fits the print and the tax code best. */

@@ -18,12 +18,36 @@ const MAX_MISREAD_DISTANCE = 2;
 /** Confusions that leave a check digit unchanged. */
 const UNVERIFIABLE_PAIRS = ['G6', '6G', 'L1', '1L'];
 
+/** OCR often misreads these in the MRZ and in the print alike. */
+const FREQUENTLY_MISREAD_CHARACTERS = 'O0I1<';
+
 /** K has the checksum value of a filler. */
 const POSSIBLE_FILLERS = /(?<=\d)K+$/;
 
 function differsUnverifiably(number: string, otherReading: string): boolean {
   return [...number].some((character, index) =>
     UNVERIFIABLE_PAIRS.includes(character + otherReading[index]),
+  );
+}
+
+/** Numbers hold more digits than letters, so a printed 6 or 1 is likelier than a G or an L. */
+function adoptPrintedDigits(number: string, printedNumber: string | null): string {
+  return number.replace(/[GL]/g, (letter, index) =>
+    printedNumber?.[index] === convertToDigits(letter) ? printedNumber[index] : letter,
+  );
+}
+
+/** A character that only the repair supplies may compensate for a fault in another position. */
+function hasUnconfirmedRepair(
+  scannedNumber: string,
+  repairedNumber: string,
+  printedNumber: string | null,
+): boolean {
+  return [...repairedNumber].some(
+    (character, index) =>
+      !FREQUENTLY_MISREAD_CHARACTERS.includes(character) &&
+      character !== scannedNumber[index] &&
+      character !== printedNumber?.[index],
   );
 }
 
@@ -44,10 +68,13 @@ function isAmbiguous(
   scannedMrz: MrzSegments,
   mrz: MrzSegments,
 ): boolean {
+  if (hasUnconfirmedRepair(scannedMrz.documentNumber, mrz.documentNumber, printedNumber)) {
+    return true;
+  }
   const digitVariants = listVariants(number, convertToDigits);
   if (printedNumber === null) {
     const isClean = mrz.misreadFillers === '';
-    return !isClean && (POSSIBLE_FILLERS.test(number) || hasValidAlternative(mrz, digitVariants));
+    return POSSIBLE_FILLERS.test(number) || (!isClean && hasValidAlternative(mrz, digitVariants));
   }
   const printsMoreDigits = countDigits(printedNumber) > countDigits(number);
   return (
@@ -78,7 +105,7 @@ export function resolveNumber(
     return { value: printedNumber, isUncertain: false };
   }
   return {
-    value: number || null,
+    value: adoptPrintedDigits(number, printedNumber) || null,
     isUncertain: isContradicted || isAmbiguous(number, printedNumber, scannedMrz, mrz),
   };
 }

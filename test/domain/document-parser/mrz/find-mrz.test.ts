@@ -27,6 +27,22 @@ describe('findMrz', () => {
     expect(mrz?.issuingState).toBe('ITA');
   });
 
+  it.each(['<<K<<<0', '<<<<0', '<<<<<<<'])('reads %s as an empty expiry date', text => {
+    const mrz = findInRows([NUMBER_ROW, DATE_ROW.replace(/330314\d/, text), NAME_ROW]);
+
+    expect(mrz).toMatchObject({
+      expiryDate: '<<<<<<',
+      expiryDateCheckDigit: '0',
+      nationality: 'ITA',
+    });
+  });
+
+  it('keeps a wrong check digit after an empty expiry date', () => {
+    const mrz = findInRows([NUMBER_ROW, DATE_ROW.replace(/330314\d/, '<<<<<<1'), NAME_ROW]);
+
+    expect(mrz?.expiryDateCheckDigit).toBe('1');
+  });
+
   it('records the characters that were read for fillers', () => {
     const mrz = findInRows([NUMBER_ROW, DATE_ROW, 'BIANCHI<<GIULIA<<<«<<k<<<<<<<<']);
 

@@ -67,6 +67,15 @@ describe('repairMrz', () => {
     expect(verifyMrz(mrz).invalidFields).toEqual(['expiryDate']);
   });
 
+  it('does not take a misread filler for data to satisfy a wrong composite check digit', () => {
+    const acceptedDigits = [...'0123456789'].filter(finalCheckDigits => {
+      const segments = buildSegments({ optionalData: ['', 'E<<<'], finalCheckDigits });
+      return verifyMrz(repairMrz(segments, NO_PRINT)).isValid;
+    });
+
+    expect(acceptedDigits).toEqual([buildSegments({}).finalCheckDigits]);
+  });
+
   it('restores fillers of the optional data that were read as letters', () => {
     const segments = buildSegments({ optionalData: ['C<<<<S<<<', 'E<<<K<'] });
 

@@ -26,6 +26,16 @@ describe('findTaxCode', () => {
     expect(findInText('BNCGLI92C54F205A')).toBe('BNCGLI92C54F205A');
   });
 
+  it("ignores parents' names that would be a valid code with digits for O and I", () => {
+    expect(findInText('SERRA MOSÈ - ESPOSITO IRENE')).toBeNull();
+  });
+
+  it('reads a code whose seven digits are all omocode letters', () => {
+    const taxCode = 'BNCGLIVNCRQFNLR' + computeCheckCharacter('BNCGLIVNCRQFNLR');
+
+    expect(findInText(taxCode)).toBe(taxCode);
+  });
+
   it('ignores a birthplace and date of 16 letters and digits', () => {
     expect(findInText('NOVARA (NO) 25.02.1976')).toBeNull();
   });

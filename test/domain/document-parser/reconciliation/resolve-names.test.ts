@@ -1,5 +1,6 @@
 import { fitSegment } from '../../../../src/domain/document-parser/mrz/mrz-segments';
 import { resolveNames } from '../../../../src/domain/document-parser/reconciliation/resolve-names';
+import { buildTaxCode } from '../../../support/documents/fields';
 import { buildCardSides, DEFAULT_FIELDS } from '../../../support/documents/side-readings';
 
 interface Sources {
@@ -89,8 +90,38 @@ describe('resolveNames', () => {
       'the tax code agrees with one of two different names',
       { mrzNames: 'BIANCHI<<GIULIA', givenNames: 'MARTA', taxCode: DEFAULT_FIELDS.taxCode },
     ],
+    ['the print lost an initial E', { mrzNames: 'NERI<<ELISA', givenNames: 'LISA' }],
+    ['the print lost an initial K', { mrzNames: 'NERI<<KARINA', givenNames: 'ARINA' }],
+    [
+      'the print lost two letters and the tax code encodes one',
+      {
+        mrzNames: 'BIANCHI<<MATILDE',
+        givenNames: 'MATIL',
+        taxCode: buildTaxCode({ ...DEFAULT_FIELDS, givenNames: 'Matilde' }),
+      },
+    ],
+    ['the only source has a word that may be a filler', { mrzNames: 'NERI<<LUCA<K' }],
+    ['a single name may be followed by a misread filler', { mrzNames: 'SUKARNO<<C' }],
   ])('is uncertain when %s', (_, sources) => {
     expect(resolveFrom(sources).givenNames.isUncertain).toBe(true);
+  });
+
+  it.each([
+    ['LEON', 'LEONE<<ADA'],
+    ['NOVA', 'NOVAK<<ADA'],
+  ])('does not confirm the printed surname %s with %s', (surname, mrzNames) => {
+    const names = resolveFrom({ mrzNames, surname, givenNames: 'ADA', misreadFillers: '«' });
+
+    expect(names.surname.isUncertain).toBe(true);
+  });
+
+  it('proposes the whole printed name when a truncated zone has a misread letter', () => {
+    const { givenNames } = resolveFrom({
+      mrzNames: 'SCOGNAMIGLIO<<FRANCESCO<SAYERI',
+      givenNames: 'FRANCESCO SAVERIO MARIA',
+    });
+
+    expect(givenNames).toEqual({ value: 'FRANCESCO SAVERIO MARIA', isUncertain: true });
   });
 
   it('moves a single name from the given names to the surname', () => {
