@@ -1,19 +1,39 @@
 // Reads documents as JSON Lines on standard input, and prints the fields and checks of each.
 // docs/document-reading.md describes both formats.
 import { createInterface } from 'node:readline';
+import moment from 'moment';
+import { array, number, object, string, type InferType } from 'yup';
 import { runChecks } from '../src/domain/checks';
-import type { IsoDate } from '../src/domain/dates';
-import type { Check, DocumentFields, DocumentType } from '../src/domain/document';
-import type { OcrLine } from '../src/domain/document-parser/ocr-line';
+import { DOCUMENT_TYPES, type Check, type DocumentFields } from '../src/domain/document';
 import { parseSide } from '../src/domain/document-parser/parse-side';
 import { reconcileSides } from '../src/domain/document-parser/reconcile-sides';
 
-interface DocumentInput {
-  today: IsoDate;
-  documentType: DocumentType;
-  front: OcrLine[];
-  back: OcrLine[] | null;
-}
+const coordinateSchema = number().required();
+
+const sideSchema = array(
+  object({
+    text: string().defined(),
+    box: object({
+      x: coordinateSchema,
+      y: coordinateSchema,
+      width: coordinateSchema,
+      height: coordinateSchema,
+    }).required(),
+  }).required(),
+);
+
+const documentSchema = object({
+  today: string()
+    .required()
+    .test('date', 'today must be a date as YYYY-MM-DD', value =>
+      moment(value, 'YYYY-MM-DD', true).isValid(),
+    ),
+  documentType: string().required().oneOf(DOCUMENT_TYPES),
+  front: sideSchema.required(),
+  back: sideSchema.nullable(),
+}).label('the document');
+
+type DocumentInput = InferType<typeof documentSchema>;
 
 const WARN_DAYS = 30;
 
@@ -36,10 +56,13 @@ async function readDocuments(): Promise<void> {
     lineNumber++;
     try {
       if (line.trim()) {
-        console.log(JSON.stringify(readDocument(JSON.parse(line))));
+        const input = documentSchema.validateSync(JSON.parse(line), { strict: true });
+        console.log(JSON.stringify(readDocument(input)));
       }
     } catch (error) {
-      console.error(`Input line ${lineNumber} is not a valid document: ${error}`);
+      console.error(
+        `Input line ${lineNumber} is not a valid document: ${(error as Error).message}`,
+      );
       process.exitCode = 1;
       return;
     }
