@@ -46,6 +46,7 @@ test.describe('the retry of an enrolment whose response was lost', () => {
 
     await app.getField('Place of birth').fill('Portici (NA)');
     await app.getField('Document number').fill('CA48273KE');
+    await app.toggleCheckbox('I have reviewed the flags');
     await app.confirmMember();
 
     expect(await listMemberRows(account)).toMatchObject([{ birth_place: 'Portici (NA)' }]);
@@ -97,6 +98,7 @@ test.describe('the retry of a renewal whose response was lost', () => {
     await renewWithLostResponse(app, account);
 
     await app.getField('Expiry date').fill('22/11/2036');
+    await app.toggleCheckbox('I have reviewed the flags');
     await app.confirmMember();
 
     const documents = await listDocumentRows(account);

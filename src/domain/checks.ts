@@ -26,6 +26,8 @@ const UNIVERSAL_FIELDS: FieldName[] = [
   'expiryDate',
 ];
 
+const CHECK_DIGIT_FIELDS: FieldName[] = ['birthDate', 'documentNumber', 'expiryDate'];
+
 function checkExpiry({ fields: { expiryDate }, today, warnDays }: CheckInput): Check[] {
   if (!expiryDate) {
     return [];
@@ -60,10 +62,17 @@ function checkTaxCode({ fields }: CheckInput): Check[] {
   ];
 }
 
-function checkMrz({ reading }: CheckInput): Check[] {
+/** Lists the fields that a check digit confirmed and that now hold another value. */
+function listOverwrittenFields(fields: DocumentFields, reading: DocumentReading): FieldName[] {
+  return CHECK_DIGIT_FIELDS.filter(
+    name => reading.fields[name] !== null && !reading.uncertainFields.includes(name),
+  ).filter(name => fields[name] !== null && fields[name] !== reading.fields[name]);
+}
+
+function checkMrz({ fields, reading }: CheckInput): Check[] {
   switch (reading?.mrzStatus) {
     case 'valid':
-      return [{ code: 'mrz_checksum', result: 'pass', detail: '' }];
+      return [buildFieldListCheck('mrz_checksum', listOverwrittenFields(fields, reading))];
     case 'invalid':
       return [{ code: 'mrz_checksum', result: 'fail', detail: reading.mrzInvalidFields.join(',') }];
     case 'not_found':
@@ -138,7 +147,7 @@ export function listCheckFields({ code, result, detail }: Check): FieldName[] {
     case 'taxcode_mismatch':
       return ['taxCode', ...namedFields];
     case 'mrz_checksum':
-      return result === 'fail' ? namedFields : [];
+      return detail === 'not_found' ? [] : namedFields;
     case 'unreadable_field':
       return namedFields;
   }

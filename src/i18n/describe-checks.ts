@@ -68,6 +68,20 @@ function describePass(t: TFunction, { code, detail }: Check): string | null {
   }
 }
 
+function describeMrzFlag(t: TFunction, check: Check): CheckText {
+  if (check.result === 'fail') {
+    return { title: t('checks.mrzInvalid'), explanation: t('checks.mrzInvalidDetail') };
+  }
+  if (check.detail === 'not_found') {
+    return { title: t('checks.mrzNotFound'), explanation: t('checks.mrzNotFoundDetail') };
+  }
+  const fieldNames = formatFieldNames(t, listCheckFields(check));
+  return {
+    title: t('checks.mrzDiffers'),
+    explanation: t('checks.mrzDiffersDetail', { fieldNames }),
+  };
+}
+
 function describeFlag(t: TFunction, check: Check, context?: LiveCheckContext): CheckText {
   const { code, detail } = check;
   switch (code) {
@@ -86,9 +100,7 @@ function describeFlag(t: TFunction, check: Check, context?: LiveCheckContext): C
         explanation: explainMismatch(t, check, context),
       };
     case 'mrz_checksum':
-      return detail === 'not_found'
-        ? { title: t('checks.mrzNotFound'), explanation: t('checks.mrzNotFoundDetail') }
-        : { title: t('checks.mrzInvalid'), explanation: t('checks.mrzInvalidDetail') };
+      return describeMrzFlag(t, check);
     case 'underage':
       return { title: t('checks.minor'), explanation: t('checks.minorDetail') };
     case 'unreadable_field': {

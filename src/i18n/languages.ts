@@ -1,4 +1,4 @@
-const LANGUAGES = ['it', 'en'] as const;
+export const LANGUAGES = ['it', 'en'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type LanguagePreference = Language | 'system';

@@ -27,7 +27,7 @@ export function describeVerification(
   return sentences.filter(Boolean).join(' ');
 }
 
-/** Everything that the register holds about `member`, for a request under GDPR article 15. */
+/** The register's data about `member` as text, for a request under GDPR article 15. */
 export function buildMemberReport(
   t: TFunction,
   language: Language,

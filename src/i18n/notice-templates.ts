@@ -30,7 +30,7 @@ You can ask to see, correct, erase or receive your data, and to restrict or obje
   it: {
     namePlaceholder: '[NOME ATTIVITÀ]',
     text: `Chi tratta i tuoi dati
-Il titolare del trattamento è [NOME ATTIVITÀ], [INDIRIZZO]. Puoi scrivere a [EMAIL].
+Il titolare del trattamento è [NOME ATTIVITÀ], con sede in [INDIRIZZO]. Puoi scrivere a [EMAIL].
 
 Quali dati conserviamo
 Nome e cognome, data e luogo di nascita, sesso, cittadinanza, codice fiscale ed estremi del documento d’identità; la data di presa visione di questa informativa e l’eventuale firma; per i minorenni, il nome di un genitore o tutore. Le foto del documento vengono lette su questo dispositivo e non sono conservate.
@@ -45,7 +45,7 @@ Per quanto tempo
 Per la durata dell’iscrizione e, in seguito, solo per il tempo previsto dalla legge.
 
 I tuoi diritti
-Puoi chiedere l’accesso, la rettifica, la cancellazione o la portabilità dei dati, limitarne il trattamento oppure opporti (artt. 15-22 del GDPR). Puoi inoltre proporre reclamo al Garante per la protezione dei dati personali.`,
+Puoi chiedere l’accesso, la rettifica, la cancellazione o la portabilità dei dati, la limitazione del trattamento, oppure opporti al trattamento (artt. 15-22 del GDPR). Puoi inoltre proporre reclamo al Garante per la protezione dei dati personali.`,
   },
 };
 

@@ -3,16 +3,16 @@ import type { Check, CheckCode, DocumentFields, DocumentReading } from '../../sr
 import { DEFAULT_FIELDS } from '../support/documents/fields';
 
 interface Scenario {
-  scanned?: Partial<DocumentFields>;
-  edited?: Partial<DocumentFields>;
+  scannedFields?: Partial<DocumentFields>;
+  editedFields?: Partial<DocumentFields>;
   reading?: Partial<DocumentReading> | null;
   guardianName?: string;
 }
 
-function runScenario({ scanned, edited, reading = {}, guardianName = '' }: Scenario) {
-  const fields = { ...DEFAULT_FIELDS, ...scanned };
+function runScenario({ scannedFields, editedFields, reading = {}, guardianName = '' }: Scenario) {
+  const fields = { ...DEFAULT_FIELDS, ...scannedFields };
   return runChecks({
-    fields: { ...fields, ...edited },
+    fields: { ...fields, ...editedFields },
     guardianName,
     reading: reading && {
       documentType: 'id_card',
@@ -58,46 +58,46 @@ describe('expiry checks', () => {
     ['expiring', '2027-02-09', 'pass'],
     ['expiring', '9999-01-01', 'pass'],
   ] as const)('gives %s for %s the result %s', (code, expiryDate, result) => {
-    expect(getOutcome(code, { scanned: { expiryDate } })).toEqual([result, expiryDate]);
+    expect(getOutcome(code, { scannedFields: { expiryDate } })).toEqual([result, expiryDate]);
   });
 
   it('omits expiring for an expired document', () => {
-    expect(getOutcome('expiring', { scanned: { expiryDate: '2027-01-08' } })).toBeUndefined();
+    expect(getOutcome('expiring', { scannedFields: { expiryDate: '2027-01-08' } })).toBeUndefined();
   });
 
   it('omits expired when expiryDate is null', () => {
-    expect(getOutcome('expired', { scanned: { expiryDate: null } })).toBeUndefined();
+    expect(getOutcome('expired', { scannedFields: { expiryDate: null } })).toBeUndefined();
   });
 });
 
 describe('tax code checks', () => {
   it('warns when an Italian document has none', () => {
-    expect(getOutcome('taxcode_invalid', { scanned: { taxCode: null } })).toEqual([
+    expect(getOutcome('taxcode_invalid', { scannedFields: { taxCode: null } })).toEqual([
       'warn',
       'missing',
     ]);
   });
 
   it('skips a foreign document that has none', () => {
-    const scanned = { taxCode: null, issuingCountry: 'FRA' };
+    const scannedFields = { taxCode: null, issuingCountry: 'FRA' };
 
-    expect(getOutcome('taxcode_invalid', { scanned })).toBeUndefined();
+    expect(getOutcome('taxcode_invalid', { scannedFields })).toBeUndefined();
   });
 
   it('fails a malformed code typed for a foreign document', () => {
-    const scenario = { scanned: { issuingCountry: 'FRA' }, edited: { taxCode: 'BNC' } };
+    const scenario = { scannedFields: { issuingCountry: 'FRA' }, editedFields: { taxCode: 'BNC' } };
 
     expect(getOutcome('taxcode_invalid', scenario)).toEqual(['fail', 'length']);
   });
 
   it('does not compare a malformed code', () => {
-    expect(getOutcome('taxcode_mismatch', { edited: { taxCode: 'BNC' } })).toBeUndefined();
+    expect(getOutcome('taxcode_mismatch', { editedFields: { taxCode: 'BNC' } })).toBeUndefined();
   });
 
   it('names the fields that the code contradicts', () => {
-    const edited = { surname: 'Verdi', birthDate: '1992-03-15' };
+    const editedFields = { surname: 'Verdi', birthDate: '1992-03-15' };
 
-    expect(getOutcome('taxcode_mismatch', { edited })).toEqual(['warn', 'surname,birthDate']);
+    expect(getOutcome('taxcode_mismatch', { editedFields })).toEqual(['warn', 'surname,birthDate']);
   });
 });
 
@@ -110,6 +110,21 @@ describe('mrz_checksum', () => {
     expect(outcome).toEqual(['fail', 'expiryDate']);
   });
 
+  it('warns when a value that its check digit confirmed is changed', () => {
+    const outcome = getOutcome('mrz_checksum', { editedFields: { expiryDate: '9999-01-01' } });
+
+    expect(outcome).toEqual(['warn', 'expiryDate']);
+  });
+
+  it('passes when an uncertain value is corrected', () => {
+    const outcome = getOutcome('mrz_checksum', {
+      editedFields: { documentNumber: 'CA48213KG' },
+      reading: { uncertainFields: ['documentNumber'] },
+    });
+
+    expect(outcome).toEqual(['pass', '']);
+  });
+
   it('warns when no MRZ was found', () => {
     const outcome = getOutcome('mrz_checksum', { reading: { mrzStatus: 'not_found' } });
 
@@ -118,51 +133,57 @@ describe('mrz_checksum', () => {
 });
 
 describe('underage', () => {
-  const scanned = { birthDate: '2009-01-10' };
+  const scannedFields = { birthDate: '2009-01-10' };
 
   it('warns on the day before the 18th birthday', () => {
-    expect(getOutcome('underage', { scanned })).toEqual(['warn', '']);
+    expect(getOutcome('underage', { scannedFields })).toEqual(['warn', '']);
   });
 
   it('passes on the 18th birthday', () => {
-    expect(getOutcome('underage', { scanned: { birthDate: '2009-01-09' } })).toEqual(['pass', '']);
+    expect(getOutcome('underage', { scannedFields: { birthDate: '2009-01-09' } })).toEqual([
+      'pass',
+      '',
+    ]);
   });
 
   it('passes once a guardian is recorded', () => {
-    const outcome = getOutcome('underage', { scanned, guardianName: 'Norma Galli' });
+    const outcome = getOutcome('underage', { scannedFields, guardianName: 'Norma Galli' });
 
     expect(outcome).toEqual(['pass', 'guardian_recorded']);
   });
 
   it('ignores a guardianName of whitespace', () => {
-    expect(getOutcome('underage', { scanned, guardianName: ' ' })).toEqual(['warn', '']);
+    expect(getOutcome('underage', { scannedFields, guardianName: ' ' })).toEqual(['warn', '']);
   });
 });
 
 describe('unreadable_field', () => {
   it.each<[string, Scenario, string]>([
-    ['a field that was not read', { scanned: { birthPlace: null } }, 'birthPlace'],
-    ['the missing tax code of an Italian card', { scanned: { taxCode: null } }, 'taxCode'],
+    ['a field that was not read', { scannedFields: { birthPlace: null } }, 'birthPlace'],
+    ['the missing tax code of an Italian card', { scannedFields: { taxCode: null } }, 'taxCode'],
     ['an uncertain field', { reading: { uncertainFields: ['surname'] } }, 'surname'],
   ])('names %s', (_, scenario, detail) => {
     expect(getOutcome('unreadable_field', scenario)).toEqual(['warn', detail]);
   });
 
   it.each<[string, Scenario]>([
-    ['a missing field once filled', { scanned: { sex: null }, edited: { sex: 'F' } }],
+    ['a missing field once filled', { scannedFields: { sex: null }, editedFields: { sex: 'F' } }],
     [
       'an uncertain field once changed',
-      { reading: { uncertainFields: ['surname'] }, edited: { surname: 'Bianco' } },
+      { reading: { uncertainFields: ['surname'] }, editedFields: { surname: 'Bianco' } },
     ],
     [
       'a foreign document without birthplace or issue date',
-      { scanned: { issuingCountry: 'FRA', birthPlace: null, issueDate: null } },
+      { scannedFields: { issuingCountry: 'FRA', birthPlace: null, issueDate: null } },
     ],
     [
       'an Italian passport without tax code',
-      { scanned: { taxCode: null }, reading: { documentType: 'passport' } },
+      { scannedFields: { taxCode: null }, reading: { documentType: 'passport' } },
     ],
-    ['a single-name holder', { scanned: { givenNames: '' }, edited: { givenNames: null } }],
+    [
+      'a single-name holder',
+      { scannedFields: { givenNames: '' }, editedFields: { givenNames: null } },
+    ],
   ])('passes %s', (_, scenario) => {
     expect(getOutcome('unreadable_field', scenario)).toEqual(['pass', '']);
   });

@@ -33,6 +33,13 @@ const STORED_CASES: Case[] = [
   ['underage', 'warn', '', 'Warning: Under 18', 'Attenzione: Minorenne'],
   ['underage', 'pass', 'guardian_recorded', 'guardian recorded', 'tutore indicato'],
   ['underage', 'pass', '', 'Passed: Adult', 'Superato: Maggiorenne'],
+  [
+    'mrz_checksum',
+    'warn',
+    'expiryDate',
+    'confirmed it: expiry date.',
+    'modificati: data di scadenza.',
+  ],
   ['unreadable_field', 'warn', 'sex,taxCode', ': sex, tax code.', ': sesso, codice fiscale.'],
   ['unreadable_field', 'pass', '', 'Every field was read', 'sono stati letti'],
 ];

@@ -8,6 +8,8 @@ import {
 import { enterSearchQuery, enterText, pressButton } from '../support/app/interactions';
 import { listAnnouncements } from '../support/app/phone';
 import { renderSignedInApp } from '../support/app/render-app';
+import { buildTaxCode, DEFAULT_FIELDS } from '../support/documents/fields';
+import { buildPassportSide } from '../support/documents/side-readings';
 import { BLANK_SIDE, buildCardSides } from '../support/documents/side-readings';
 
 it('announces each enrolment step', async () => {
@@ -38,9 +40,9 @@ it('announces the result of the checks on entering Review', async () => {
 });
 
 it('announces a result that an edit changes', async () => {
-  await renderReview(EXPIRED_CARD);
+  await renderReview([buildPassportSide()]);
 
-  await enterText('Expiry date', '20/02/2033');
+  await enterText('Tax code', buildTaxCode(DEFAULT_FIELDS));
 
   expect(listAnnouncements().at(-1)).toBe('All checks passed');
 });

@@ -63,9 +63,11 @@ describe('parseSide', () => {
   });
 
   it('ignores a phone number below the card', () => {
-    const leaflet = buildColumn(['0211223344'], { y: 1000, height: 60 });
+    const unrelatedLines = buildColumn(['0211223344'], { y: 1000, height: 60 });
 
-    expect(parseSide([...leaflet, ...buildCardFrontLines()]).unlabelledNumber).toBe('CA48213KD');
+    expect(parseSide([...unrelatedLines, ...buildCardFrontLines()]).unlabelledNumber).toBe(
+      'CA48213KD',
+    );
   });
 
   it('reads a foreign card by its English labels', () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { NEW_CARD, VALID_MEMBER } from '../../support/app/fixtures';
-import { renderReview } from '../../support/app/flows';
+import { renderReview, tickFlagsCheckbox } from '../../support/app/flows';
 import { enterText, pressButton } from '../../support/app/interactions';
 import { countStackScreens } from '../../support/app/phone';
 import { listSurnames, queryHeading } from '../../support/app/queries';
@@ -61,6 +61,7 @@ describe('a duplicate', () => {
     await pressButton('Correct the details');
 
     await enterText('Document number', 'VE12346AB');
+    await tickFlagsCheckbox();
     await pressButton('Confirm member');
 
     expect(server.members).toHaveLength(2);

@@ -17,8 +17,8 @@ import {
 import { buildTaxCode, DEFAULT_FIELDS } from '../../support/documents/fields';
 import { buildCardSides, buildPassportSide } from '../../support/documents/side-readings';
 
-const MINOR = { ...DEFAULT_FIELDS, birthDate: '2015-03-14' };
-const MINOR_CARD = buildCardSides({ ...MINOR, taxCode: buildTaxCode(MINOR) });
+const MINOR_FIELDS = { ...DEFAULT_FIELDS, birthDate: '2015-03-14' };
+const MINOR_CARD = buildCardSides({ ...MINOR_FIELDS, taxCode: buildTaxCode(MINOR_FIELDS) });
 
 function getFlagsCheckbox() {
   return screen.getByRole('checkbox', { name: 'I have reviewed the flags' });
@@ -90,11 +90,19 @@ describe('a flag', () => {
   });
 
   it('needs no tick once its field is corrected', async () => {
+    await renderReview([buildPassportSide()]);
+
+    await enterText('Tax code', buildTaxCode(DEFAULT_FIELDS));
+
+    expect(getButton('Confirm member')).toBeEnabled();
+  });
+
+  it('is raised when a reliably read expiry date is overwritten', async () => {
     await renderReview(EXPIRED_CARD);
 
     await enterText('Expiry date', '20/02/2033');
 
-    expect(getButton('Confirm member')).toBeEnabled();
+    expect(getFieldMessage('Expiry date')).toBe('Differs from the document');
   });
 
   it('clears the tick when it is new', async () => {
@@ -161,6 +169,7 @@ describe('the form', () => {
     const { server } = await renderReview(EXPIRED_CARD);
 
     await pressControl('checkbox', 'No expiry');
+    await tickFlagsCheckbox();
     await pressButton('Confirm member');
 
     expect(server.members[0].documents[0].expiryDate).toBe('9999-01-01');

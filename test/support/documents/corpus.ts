@@ -76,17 +76,18 @@ function evaluateCase(corpusCase: CorpusCase) {
 
 export function measureAccuracy(engine: string) {
   const cases = CORPUS.filter(corpusCase => corpusCase.engine === engine);
-  const genuine = cases.filter(({ defect }) => !defect).map(evaluateCase);
-  const defective = cases.filter(({ defect }) => defect).map(evaluateCase);
+  const defectFreeResults = cases.filter(({ defect }) => !defect).map(evaluateCase);
+  const defectResults = cases.filter(({ defect }) => defect).map(evaluateCase);
   const getPercentage = (subset: unknown[]) =>
-    Number(((100 * subset.length) / genuine.length).toFixed(1));
+    Number(((100 * subset.length) / defectFreeResults.length).toFixed(1));
   return {
-    coreFieldsAccuracy: getPercentage(genuine.filter(result => result.isCoreCorrect)),
-    allFieldsAccuracy: getPercentage(genuine.filter(result => result.isCorrect)),
+    coreFieldsAccuracy: getPercentage(defectFreeResults.filter(result => result.isCoreCorrect)),
+    allFieldsAccuracy: getPercentage(defectFreeResults.filter(result => result.isCorrect)),
     falsePositiveRate: getPercentage(
-      genuine.filter(result => result.isCorrect && result.isFlagged),
+      defectFreeResults.filter(result => result.isCorrect && result.isFlagged),
     ),
-    silentErrorCount: genuine.filter(result => !result.isCoreCorrect && !result.isFlagged).length,
-    missedDefectCount: defective.filter(result => !result.isFlagged).length,
+    silentErrorCount: defectFreeResults.filter(result => !result.isCoreCorrect && !result.isFlagged)
+      .length,
+    missedDefectCount: defectResults.filter(result => !result.isFlagged).length,
   };
 }

@@ -58,16 +58,16 @@ function isSideways(lines: OcrLine[]): boolean {
  * the layout: documents set their text in left-aligned columns.
  */
 export function deskewLines(lines: OcrLine[]): Row[] {
-  let best = { rows: [] as Row[], score: -Infinity };
+  let bestCandidate = { rows: [] as Row[], score: -Infinity };
   for (const orientation of isSideways(lines) ? [90, 270] : [0, 180]) {
     const penalty = orientation === 180 ? UPSIDE_DOWN_PENALTY : 0;
     for (let tilt = -MAX_TILT_DEGREES; tilt <= MAX_TILT_DEGREES; tilt++) {
       const rows = rotateLines(lines, orientation + tilt);
       const score = scoreLeftAlignment(rows) - penalty - PENALTY_PER_TILT_DEGREE * Math.abs(tilt);
-      if (score > best.score) {
-        best = { rows, score };
+      if (score > bestCandidate.score) {
+        bestCandidate = { rows, score };
       }
     }
   }
-  return best.rows;
+  return bestCandidate.rows;
 }

@@ -20,11 +20,15 @@ const TAX_CODE_SHAPE = new RegExp(`^[A-Z]{6}(?:${DIGIT}{2}[A-Z]){2}${DIGIT}{3}[A
 function listWordRuns({ text }: Row): string[] {
   const words = convertToCapitals(text).match(/\w\S*\w|\w/g) ?? [];
   return words.flatMap((_, startIndex) => {
-    let run = '';
-    for (let index = startIndex; index < words.length && run.length < TAX_CODE_LENGTH; index++) {
-      run += words[index];
+    let joinedText = '';
+    for (
+      let index = startIndex;
+      index < words.length && joinedText.length < TAX_CODE_LENGTH;
+      index++
+    ) {
+      joinedText += words[index];
     }
-    return run.length === TAX_CODE_LENGTH ? [run] : [];
+    return joinedText.length === TAX_CODE_LENGTH ? [joinedText] : [];
   });
 }
 

@@ -120,8 +120,8 @@ function resolveDisagreement(
   if (isPrintContradicted !== contradictsTaxCode(field, mrzName, taxCode)) {
     return { value: isPrintContradicted ? mrzName : printedName, isUncertain: distance !== 1 };
   }
-  const hasStrayLetters = mrz.misreadFillers !== '' && mrzName.length > printedName.length;
-  return { value: distance === 0 || hasStrayLetters ? printedName : mrzName, isUncertain: true };
+  const hasExtraLetters = mrz.misreadFillers !== '' && mrzName.length > printedName.length;
+  return { value: distance === 0 || hasExtraLetters ? printedName : mrzName, isUncertain: true };
 }
 
 function resolveName(field: NameField, split: NameSplit, sources: NameSources): Resolution<string> {

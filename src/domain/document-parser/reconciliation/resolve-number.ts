@@ -73,8 +73,11 @@ function isAmbiguous(
   }
   const digitVariants = listVariants(number, convertToDigits);
   if (printedNumber === null) {
-    const isClean = mrz.misreadFillers === '';
-    return POSSIBLE_FILLERS.test(number) || (!isClean && hasValidAlternative(mrz, digitVariants));
+    const hasMisreadFillers = mrz.misreadFillers !== '';
+    return (
+      POSSIBLE_FILLERS.test(number) ||
+      (hasMisreadFillers && hasValidAlternative(mrz, digitVariants))
+    );
   }
   const printsMoreDigits = countDigits(printedNumber) > countDigits(number);
   return (

@@ -11,7 +11,13 @@ interface Sources {
   misreadFillers?: string;
 }
 
-function resolveFrom({ mrzNames, surname, givenNames, taxCode, misreadFillers = '' }: Sources) {
+function resolveNameSources({
+  mrzNames,
+  surname,
+  givenNames,
+  taxCode,
+  misreadFillers = '',
+}: Sources) {
   return resolveNames({
     printed: { surname: surname ?? null, givenNames: givenNames ?? null },
     mrz: { ...buildCardSides()[1].mrz!, names: fitSegment(mrzNames, 30), misreadFillers },
@@ -31,7 +37,7 @@ describe('resolveNames', () => {
     ['NOVAK', 'NOVAK<K<ADA'],
     ['NOVAK', 'NOVAK<ADA'],
   ])('confirms the printed surname %s with %s', (surname, mrzNames) => {
-    const names = resolveFrom({ mrzNames, surname, givenNames: 'ADA' });
+    const names = resolveNameSources({ mrzNames, surname, givenNames: 'ADA' });
 
     expect(names).toEqual({
       surname: { value: surname, isUncertain: false },
@@ -72,7 +78,7 @@ describe('resolveNames', () => {
       'GIULIA',
     ],
   ])('%s', (_, sources, value) => {
-    expect(resolveFrom(sources).givenNames).toEqual({ value, isUncertain: false });
+    expect(resolveNameSources(sources).givenNames).toEqual({ value, isUncertain: false });
   });
 
   it.each<[string, Sources]>([
@@ -103,20 +109,20 @@ describe('resolveNames', () => {
     ['the only source has a word that may be a filler', { mrzNames: 'NERI<<LUCA<K' }],
     ['a single name may be followed by a misread filler', { mrzNames: 'SUKARNO<<C' }],
   ])('is uncertain when %s', (_, sources) => {
-    expect(resolveFrom(sources).givenNames.isUncertain).toBe(true);
+    expect(resolveNameSources(sources).givenNames.isUncertain).toBe(true);
   });
 
   it.each([
     ['LEON', 'LEONE<<ADA'],
     ['NOVA', 'NOVAK<<ADA'],
   ])('does not confirm the printed surname %s with %s', (surname, mrzNames) => {
-    const names = resolveFrom({ mrzNames, surname, givenNames: 'ADA', misreadFillers: '«' });
+    const names = resolveNameSources({ mrzNames, surname, givenNames: 'ADA', misreadFillers: '«' });
 
     expect(names.surname.isUncertain).toBe(true);
   });
 
   it('proposes the whole printed name when a truncated zone has a misread letter', () => {
-    const { givenNames } = resolveFrom({
+    const { givenNames } = resolveNameSources({
       mrzNames: 'SCOGNAMIGLIO<<FRANCESCO<SAYERI',
       givenNames: 'FRANCESCO SAVERIO MARIA',
     });
@@ -125,7 +131,7 @@ describe('resolveNames', () => {
   });
 
   it('moves a single name from the given names to the surname', () => {
-    const { surname, givenNames } = resolveFrom({ mrzNames: '<<LAKSHMI' });
+    const { surname, givenNames } = resolveNameSources({ mrzNames: '<<LAKSHMI' });
 
     expect([surname.value, givenNames.value]).toEqual(['LAKSHMI', '']);
   });
