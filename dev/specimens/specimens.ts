@@ -10,10 +10,10 @@ interface Specimen {
   fields: SpecimenFields;
 }
 
-const ITALIAN = { nationality: 'ITA', issuingCountry: 'ITA' };
+const ITALIAN_FIELDS = { nationality: 'ITA', issuingCountry: 'ITA' };
 
 const PASSPORT_HOLDER = {
-  ...ITALIAN,
+  ...ITALIAN_FIELDS,
   surname: 'Ferrari',
   givenNames: 'Marco',
   birthDate: '1985-04-23',
@@ -30,7 +30,7 @@ export const SPECIMENS = {
   valid_card: {
     documentType: 'id_card',
     fields: {
-      ...ITALIAN,
+      ...ITALIAN_FIELDS,
       surname: 'Rossi',
       givenNames: 'Chiara',
       birthDate: '1992-06-14',
@@ -45,7 +45,7 @@ export const SPECIMENS = {
   tax_code_mismatch_card: {
     documentType: 'id_card',
     fields: {
-      ...ITALIAN,
+      ...ITALIAN_FIELDS,
       surname: 'Marino',
       givenNames: 'Davide',
       birthDate: '1978-11-23',
@@ -61,7 +61,7 @@ export const SPECIMENS = {
   minor_card: {
     documentType: 'id_card',
     fields: {
-      ...ITALIAN,
+      ...ITALIAN_FIELDS,
       surname: 'Conti',
       givenNames: 'Martina',
       birthDate: '2024-05-17',

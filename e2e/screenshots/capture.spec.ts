@@ -20,6 +20,7 @@ test('privacy', async ({ app, page }) => {
   await app.pressButton(t('common.close'));
   await app.saveScreenshots('draft-discard-prompt', t('enrolment.discardMessage'));
   await app.pressButton(t('enrolment.finishLater'));
+  await app.saveScreenshots('register-draft', t('register.draftReminder'));
   await app.pressButton(t('register.enrol'));
   await app.saveScreenshots('draft-resume-prompt', t('enrolment.resumeMessage'));
 });

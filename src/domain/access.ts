@@ -1,4 +1,5 @@
 import type { Entitlement } from '../types/api';
+import { getLocalDate, type IsoDate } from './dates';
 
 export type PlanState = 'none' | 'active' | 'grace' | 'expired' | 'other_device';
 
@@ -14,9 +15,13 @@ export interface Access {
   isAtMemberCap: boolean;
 }
 
-function getPlanState(entitlement: Entitlement): PlanState {
+function getPlanState(entitlement: Entitlement, today: IsoDate): PlanState {
   if (entitlement.plan === 'none') {
     return 'none';
+  }
+  // A cached `status` is stale while the device is offline.
+  if (entitlement.expiresAt && getLocalDate(entitlement.expiresAt) < today) {
+    return 'expired';
   }
   if (entitlement.status === 'expired' || entitlement.isActiveDevice) {
     return entitlement.status;
@@ -31,8 +36,8 @@ function getTrialEndReason(entitlement: Entitlement): TrialEndReason | null {
   return entitlement.trialDaysLeft === 0 ? 'days' : null;
 }
 
-export function getAccess(entitlement: Entitlement): Access {
-  const planState = getPlanState(entitlement);
+export function getAccess(entitlement: Entitlement, today: IsoDate): Access {
+  const planState = getPlanState(entitlement, today);
   const hasPlan = planState === 'active' || planState === 'grace';
   const trialEndReason = getTrialEndReason(entitlement);
   return {

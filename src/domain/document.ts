@@ -42,3 +42,7 @@ export interface DocumentReading {
 export type Check = MemberDocument['checks'][number];
 export type CheckCode = Check['code'];
 export type CheckResult = Check['result'];
+
+export function isFlag(check: Check): boolean {
+  return check.result !== 'pass';
+}

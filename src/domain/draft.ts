@@ -31,6 +31,8 @@ export interface Draft {
   /** Null until a photo that needs a second one is accepted. */
   firstSide: SideReading | null;
   review: DraftReview | null;
+  /** True once the register lists its document: the response to its submission was lost. */
+  isStored: boolean;
 }
 
 export function isDraftExpired(draft: Draft, now: number): boolean {

@@ -3,19 +3,19 @@ import { useRef } from 'react';
 
 /**
  * While `isGuarded`, the header, Android's back button and iOS's swipe leave the screen only if
- * `confirmExit` resolves with true. Call the result to lift the guard before leaving on purpose.
+ * `confirmExit` resolves with true. Call the result to disable the guard before leaving on purpose.
  */
 export function useExitGuard(isGuarded: boolean, confirmExit: () => Promise<boolean>): () => void {
   const navigation = useNavigation();
-  const isLifted = useRef(false);
+  const isGuardDisabled = useRef(false);
 
   usePreventRemove(isGuarded, async ({ data }) => {
-    if (isLifted.current || (await confirmExit())) {
+    if (isGuardDisabled.current || (await confirmExit())) {
       navigation.dispatch(data.action);
     }
   });
 
   return () => {
-    isLifted.current = true;
+    isGuardDisabled.current = true;
   };
 }

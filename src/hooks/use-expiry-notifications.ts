@@ -46,7 +46,7 @@ export function useExpiryNotifications(): void {
 
   useEffect(() => {
     if (isGranted && hasLoadedMembers) {
-      const warnings = planExpiryWarnings(expiryDates, warnDays, Date.now());
+      const warnings = planExpiryWarnings(expiryDates, warnDays, today);
       const schedule = warnings.map(warning => buildNotification(t, warning, warnDays));
       notifications.replaceSchedule(schedule, t('notifications.channel'));
     }

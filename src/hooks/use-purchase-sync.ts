@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useSubmitPurchaseMutation } from '../redux/api/entitlement-api';
+import { useSyncPurchaseMutation } from '../redux/api/entitlement-api';
 import { useStoreSelector } from '../redux/hooks';
 import { selectIsOffline } from '../redux/selectors';
 import { useIsForeground } from './use-is-foreground';
@@ -8,7 +8,7 @@ import { useServices } from './use-services';
 /** Records store renewals, and any purchase that did not reach the server. */
 export function usePurchaseSync(): void {
   const { billing } = useServices();
-  const [submitPurchase] = useSubmitPurchaseMutation();
+  const [submitPurchase] = useSyncPurchaseMutation();
   const isForeground = useIsForeground();
   const isOffline = useStoreSelector(selectIsOffline);
 

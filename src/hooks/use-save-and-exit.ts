@@ -14,7 +14,7 @@ export function useSaveAndExit(isDirty: boolean): (write: PendingWrite | null) =
   const reportWrite = useWriteFeedback();
   const goBack = useGoBack();
 
-  const liftGuard = useExitGuard(isDirty, () =>
+  const disableGuard = useExitGuard(isDirty, () =>
     askConfirmation({
       title: t('unsavedChanges.title'),
       message: t('unsavedChanges.message'),
@@ -26,7 +26,7 @@ export function useSaveAndExit(isDirty: boolean): (write: PendingWrite | null) =
 
   return async write => {
     if (write === null || (await reportWrite(write, t('common.saved')))) {
-      liftGuard();
+      disableGuard();
       goBack();
     }
   };

@@ -13,10 +13,11 @@ export function useWriteFeedback(): (
 
   return async (write, successMessage) => {
     const { error } = await write;
-    if (error) {
-      showToast('error', describeApiError(t, error));
-    } else {
+    if (!error) {
       showToast('success', successMessage);
+    } else if (error.code !== 'invalid_sign_in_code') {
+      // That code ends the session, which Sign-in explains.
+      showToast('error', describeApiError(t, error));
     }
     return !error;
   };

@@ -9,7 +9,7 @@ export type RouteParams = {
   MemberDetail: { memberId: string };
   MemberEdit: { memberId: string };
   Expiry: undefined;
-  Plan: { hasWaitingDraft: true } | undefined;
+  Plan: { hasPendingDraft: true } | undefined;
   Settings: undefined;
   BusinessDetails: undefined;
   NoticeEditor: undefined;

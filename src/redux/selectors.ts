@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getAccess } from '../domain/access';
 import type { IsoDate } from '../domain/dates';
-import type { Draft } from '../domain/draft';
+import { type Draft, hasDraftContent } from '../domain/draft';
 import { groupByExpiry } from '../domain/expiry-groups';
 import { buildSearchIndex } from '../domain/search';
 import type { Business, Member } from '../types/api';
@@ -42,16 +42,14 @@ export function selectDraft(state: StoreState): Draft | null {
   return state.enrolment.draft;
 }
 
+export function selectResumableDraft(state: StoreState): Draft | null {
+  const draft = selectDraft(state);
+  return draft && hasDraftContent(draft) ? draft : null;
+}
+
 export function selectRenewedMember(state: StoreState): Member | undefined {
   const draft = selectDraft(state);
   return draft?.kind === 'renew' ? selectMember(state, draft.memberId) : undefined;
-}
-
-/** True when the server stored the draft, although the response to its submission was lost. */
-export function selectIsDraftStored(state: StoreState): boolean {
-  const draft = selectDraft(state);
-  const documents = (draft && selectMember(state, draft.memberId)?.documents) ?? [];
-  return documents.some(document => document.id === draft?.documentId);
 }
 
 export function selectAccountStage(
@@ -67,8 +65,8 @@ export function selectAccountStage(
 }
 
 export const selectAccess = createSelector(
-  [(state: StoreState) => state.business.entitlement],
-  entitlement => entitlement && getAccess(entitlement),
+  [(state: StoreState) => state.business.entitlement, selectToday],
+  (entitlement, today) => entitlement && getAccess(entitlement, today),
 );
 
 export const selectSearchIndex = createSelector([selectMembers], buildSearchIndex);

@@ -1,15 +1,15 @@
 import { addDays, NO_EXPIRY_DATE } from '../../src/domain/dates';
 import { planExpiryWarnings } from '../../src/domain/expiry-warnings';
 
-const NOW = Date.parse('2027-01-10T12:00:00+01:00');
+const TODAY = '2027-01-10';
 
-function listWarningDates(expiryDates: string[], warnDays = 30, now = NOW) {
-  return planExpiryWarnings(expiryDates, warnDays, now).map(({ date }) => date);
+function listWarningDates(expiryDates: string[], warnDays = 30) {
+  return planExpiryWarnings(expiryDates, warnDays, TODAY).map(({ date }) => date);
 }
 
 describe('planExpiryWarnings', () => {
   it('warns on the first expiring day and on the first expired day', () => {
-    expect(planExpiryWarnings(['2027-03-03'], 30, NOW)).toMatchObject([
+    expect(planExpiryWarnings(['2027-03-03'], 30, TODAY)).toMatchObject([
       { date: '2027-02-01', expiringCount: 1, expiredCount: 0 },
       { date: '2027-03-04', expiringCount: 0, expiredCount: 1 },
     ]);
@@ -20,7 +20,7 @@ describe('planExpiryWarnings', () => {
   });
 
   it('merges the documents of one date into one warning', () => {
-    const [warning] = planExpiryWarnings(['2027-03-03', '2027-01-31', '2027-03-03'], 30, NOW);
+    const [warning] = planExpiryWarnings(['2027-03-03', '2027-01-31', '2027-03-03'], 30, TODAY);
 
     expect(warning).toMatchObject({ date: '2027-02-01', expiringCount: 2, expiredCount: 1 });
   });
@@ -31,27 +31,17 @@ describe('planExpiryWarnings', () => {
     ['the day before daylight saving time ends', '2027-10-29', '2027-10-30T09:00:00+02:00'],
     ['the day daylight saving time ends', '2027-10-30', '2027-10-31T09:00:00+01:00'],
   ])('fires at 09:00 local time on %s', (_, expiryDate, expectedInstant) => {
-    const [, expiredWarning] = planExpiryWarnings([expiryDate], 30, NOW);
+    const [, expiredWarning] = planExpiryWarnings([expiryDate], 30, TODAY);
 
     expect(expiredWarning.timestamp).toBe(Date.parse(expectedInstant));
   });
 
-  it('includes today before 09:00', () => {
-    const now = Date.parse('2027-01-10T08:59:59+01:00');
-
-    expect(listWarningDates(['2027-01-09'], 30, now)).toEqual(['2027-01-10']);
+  it('includes today', () => {
+    expect(listWarningDates(['2027-01-09'])).toEqual([TODAY]);
   });
 
-  it('omits today from 09:00', () => {
-    const now = Date.parse('2027-01-10T09:00:00+01:00');
-
-    expect(listWarningDates(['2027-01-09'], 30, now)).toEqual([]);
-  });
-
-  it('omits yesterday while it is still the UTC date', () => {
-    const now = Date.parse('2027-01-11T00:30:00+01:00');
-
-    expect(listWarningDates(['2027-01-09'], 30, now)).toEqual([]);
+  it('omits yesterday', () => {
+    expect(listWarningDates(['2027-01-08'])).toEqual([]);
   });
 
   it('plans only the expired warning of a document that is already expiring', () => {

@@ -49,6 +49,14 @@ it('reports the start of a stroke on touch', async () => {
   expect(onStrokeStart).toHaveBeenCalledTimes(1);
 });
 
+it('reports the end of a touch that draws nothing', async () => {
+  const { onStrokeEnd } = await renderPad();
+
+  getGestureConfig().onTouchesUp();
+
+  expect(onStrokeEnd).toHaveBeenCalledTimes(1);
+});
+
 it('reports the end of a stroke', async () => {
   const { onStrokeEnd } = await renderPad();
 

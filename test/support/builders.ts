@@ -94,6 +94,7 @@ export function buildDraft(overrides: Partial<Draft> = {}): Draft {
     documentType: 'id_card',
     firstSide: null,
     review: null,
+    isStored: false,
     ...overrides,
   };
 }

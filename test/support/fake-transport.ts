@@ -21,12 +21,8 @@ class FakeFailure {
   constructor(readonly response?: { status: number; data: unknown }) {}
 }
 
-export function buildErrorResponse(
-  status: number,
-  code: ErrorResponse['code'],
-  overrides: Partial<ErrorResponse> = {},
-) {
-  return new FakeFailure({ status, data: { code, detail: `Fake ${code}.`, ...overrides } });
+export function buildErrorResponse(status: number, code: ErrorResponse['code']) {
+  return new FakeFailure({ status, data: { code, detail: `Fake ${code}.` } });
 }
 
 export function buildNetworkFailure() {

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { object } from 'yup';
 import { SPACING } from '../../constants/layout';
-import { buildNoticeSchema, listUnfilledPlaceholders } from '../../domain/forms/business-form';
+import { listUnfilledPlaceholders } from '../../domain/forms/business-form';
 import { countCharacters, FIELD_ERRORS, MAX_NOTICE_LENGTH } from '../../domain/forms/validation';
 import { useConfirmation } from '../../hooks/use-confirmation';
 import { useFormField } from '../../hooks/use-form-field';
@@ -18,10 +17,6 @@ import { Typography } from '../text/Typography';
 interface NoticeFieldProps {
   businessName: string;
 }
-
-export const noticeFormSchema = object({
-  privacyNoticeText: buildNoticeSchema(NOTICE_PLACEHOLDERS),
-});
 
 export function NoticeField({ businessName }: NoticeFieldProps): ReactElement {
   const { t } = useTranslation();

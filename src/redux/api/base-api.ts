@@ -1,3 +1,4 @@
+import type { Dispatch } from '@reduxjs/toolkit';
 import { type BaseQueryApi, type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { ApiClient, ApiRequest } from '../../services/api/api-client';
 import { type ApiError, parseApiError } from '../../services/api/api-error';
@@ -30,6 +31,18 @@ export async function captureApiResult<Data>(promise: Promise<Data>): Promise<Ap
   }
 }
 
+/** Also ends the session when the server refuses the stored sign-in code. */
+export async function captureSessionResult<Data>(
+  promise: Promise<Data>,
+  dispatch: Dispatch,
+): Promise<ApiResult<Data>> {
+  const result = await captureApiResult(promise);
+  if (result.error?.code === 'invalid_sign_in_code') {
+    dispatch(sessionEnded('revoked'));
+  }
+  return result;
+}
+
 /** Repeats a read that overlapped a write, whose response could otherwise undo that write. */
 async function sendRead(apiClient: ApiClient, request: ApiRequest): Promise<unknown> {
   const initialWriteCount = settledWriteCount;
@@ -43,13 +56,10 @@ function sendWrite(apiClient: ApiClient, request: ApiRequest): Promise<unknown> 
   });
 }
 
-const sendQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, queryApi) => {
+const sendQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, queryApi) => {
   const sendRequest = request.method === 'GET' ? sendRead : sendWrite;
-  const result = await captureApiResult(sendRequest(getDependencies(queryApi).apiClient, request));
-  if (result.error?.code === 'invalid_sign_in_code') {
-    queryApi.dispatch(sessionEnded('revoked'));
-  }
-  return result;
+  const { apiClient } = getDependencies(queryApi);
+  return captureSessionResult(sendRequest(apiClient, request), queryApi.dispatch);
 };
 
 export const baseApi = createApi({

@@ -1,6 +1,12 @@
+import type { ApiRequest } from '../../services/api/api-client';
+import type { ApiError } from '../../services/api/api-error';
 import type { Product, Purchase } from '../../services/billing/billing';
 import type { Entitlement } from '../../types/api';
 import { baseApi, captureApiResult, getDependencies } from './base-api';
+
+function buildPurchaseRequest(data: Purchase): ApiRequest {
+  return { method: 'POST', url: '/entitlement/purchase', data };
+}
 
 export const entitlementApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -14,7 +20,13 @@ export const entitlementApi = baseApi.injectEndpoints({
     }),
 
     submitPurchase: build.mutation<Entitlement, Purchase>({
-      query: data => ({ method: 'POST', url: '/entitlement/purchase', data }),
+      query: buildPurchaseRequest,
+    }),
+
+    /** For background submissions. A failure may be the store's, so it does not mean offline. */
+    syncPurchase: build.mutation<Entitlement, Purchase>({
+      query: buildPurchaseRequest,
+      transformErrorResponse: (): ApiError => ({ code: 'unexpected' }),
     }),
 
     getProducts: build.query<Product[], void>({
@@ -29,4 +41,5 @@ export const {
   useGetEntitlementQuery,
   useGetProductsQuery,
   useSubmitPurchaseMutation,
+  useSyncPurchaseMutation,
 } = entitlementApi;

@@ -9,15 +9,15 @@ export const signInCodeApi = baseApi.injectEndpoints({
       providesTags: ['SignInCode'],
     }),
 
-    replaceSignInCode: build.mutation<null, void>({
+    replaceSignInCode: build.mutation<{ isActive: boolean }, void>({
       queryFn(_, queryApi) {
         const { apiClient } = getDependencies(queryApi);
-        async function replaceCode(): Promise<null> {
+        async function replaceCode(): Promise<{ isActive: boolean }> {
           await apiClient.storeReplacementCode();
           queryApi.dispatch(signInCodeReplaced());
           // This signs in with the new code. If it fails, the next request signs in instead.
-          await apiClient.getAccessToken();
-          return null;
+          const { error } = await captureApiResult(apiClient.getAccessToken());
+          return { isActive: !error };
         }
         return captureApiResult(replaceCode());
       },

@@ -20,7 +20,7 @@ const initialState: BusinessState = {
 };
 
 const { getBusiness, getPrivacyNotice, saveBusiness, updateBusiness } = businessApi.endpoints;
-const { claimDevice, getEntitlement, submitPurchase } = entitlementApi.endpoints;
+const { claimDevice, getEntitlement, submitPurchase, syncPurchase } = entitlementApi.endpoints;
 
 const isBusinessResponse = isAnyOf(
   getBusiness.matchFulfilled,
@@ -31,6 +31,7 @@ const isEntitlementResponse = isAnyOf(
   getEntitlement.matchFulfilled,
   claimDevice.matchFulfilled,
   submitPurchase.matchFulfilled,
+  syncPurchase.matchFulfilled,
 );
 
 export const businessSlice = createSlice({

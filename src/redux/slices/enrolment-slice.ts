@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { v4 as generateUuid } from 'uuid';
 import { type Draft, type DraftStep, isDraftExpired } from '../../domain/draft';
 import type { MemberFormValues } from '../../domain/forms/member-form';
+import type { Member } from '../../types/api';
 import { membersApi } from '../api/members-api';
 import { isAccountChange } from '../session-actions';
 import { clockRead } from './clock-slice';
@@ -14,7 +15,7 @@ type DraftIds = Pick<Draft, 'memberId' | 'documentId'>;
 
 const initialState: EnrolmentState = { draft: null };
 
-const { deleteMember, listMembers } = membersApi.endpoints;
+const { deleteMember, listMembers, updateMember } = membersApi.endpoints;
 
 function generateIds(): DraftIds {
   return { memberId: generateUuid(), documentId: generateUuid() };
@@ -31,8 +32,13 @@ function createDraft(overrides: Partial<Draft>): Draft {
     documentType: 'id_card',
     firstSide: null,
     review: null,
+    isStored: false,
     ...overrides,
   };
+}
+
+function hasDraftDocument(member: Member, draft: Draft | null): boolean {
+  return member.documents.some(document => document.id === draft?.documentId);
 }
 
 export const enrolmentSlice = createSlice({
@@ -81,9 +87,19 @@ export const enrolmentSlice = createSlice({
       .addMatcher(deleteMember.matchFulfilled, (state, { meta }) =>
         state.draft?.memberId === meta.arg.originalArgs ? initialState : state,
       )
+      // Resuming a stored draft would undo the edit.
+      .addMatcher(updateMember.matchFulfilled, (state, { payload: member }) =>
+        hasDraftDocument(member, state.draft) ? initialState : state,
+      )
       .addMatcher(listMembers.matchFulfilled, (state, { payload: members }) => {
-        const isMemberListed = members.some(member => member.id === state.draft?.memberId);
-        return state.draft?.kind === 'renew' && !isMemberListed ? initialState : state;
+        const { draft } = state;
+        const member = members.find(({ id }) => id === draft?.memberId);
+        if (draft && member) {
+          draft.isStored = hasDraftDocument(member, draft);
+        } else if (draft?.kind === 'renew' || draft?.isStored) {
+          // Another device has deleted the member.
+          state.draft = null;
+        }
       }),
 });
 

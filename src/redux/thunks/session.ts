@@ -1,18 +1,9 @@
-import { type ApiResult, captureApiResult } from '../api/base-api';
+import { type ApiResult, captureApiResult, captureSessionResult } from '../api/base-api';
 import { sessionEnded, sessionStarted } from '../session-actions';
 import type { StoreThunk } from '../store';
 
 // These are thunks, not mutations: a change of session resets the API slice, aborting mutations.
 type SessionThunk = StoreThunk<Promise<ApiResult<void>>>;
-
-function endSessionIfRevoked(result: ApiResult<void>): StoreThunk<ApiResult<void>> {
-  return dispatch => {
-    if (result.error?.code === 'invalid_sign_in_code') {
-      dispatch(sessionEnded('revoked'));
-    }
-    return result;
-  };
-}
 
 export function signInWithCode(signInCode: string): SessionThunk {
   return async (dispatch, _, { apiClient }) => {
@@ -32,7 +23,7 @@ export function signInOrCreateAccount(): SessionThunk {
       await apiClient.signIn(storedCode);
       dispatch(sessionStarted({ codeSource: storedCode ? 'stored' : 'issued' }));
     }
-    return dispatch(endSessionIfRevoked(await captureApiResult(startSession())));
+    return captureSessionResult(startSession(), dispatch);
   };
 }
 
@@ -51,6 +42,6 @@ export function deleteBusiness(): SessionThunk {
       await apiClient.sendRequest({ method: 'DELETE', url: '/business' });
       dispatch(sessionEnded('business_deleted'));
     }
-    return dispatch(endSessionIfRevoked(await captureApiResult(deleteAccount())));
+    return captureSessionResult(deleteAccount(), dispatch);
   };
 }

@@ -1,4 +1,4 @@
-import type { Check } from '../../domain/document';
+import { type Check, isFlag } from '../../domain/document';
 import type { Draft } from '../../domain/draft';
 import { buildMemberUpdate, type MemberPayload } from '../../domain/forms/member-payload';
 import { getCurrentDocument } from '../../domain/member';
@@ -21,7 +21,7 @@ const UNTRACKED = { track: false };
 
 function sendDraft(submission: DraftSubmission): StoreThunk<Promise<Member>> {
   const { draft, payload, checks, allowEarlierExpiry } = submission;
-  const overriddenFlags = checks.some(check => check.result !== 'pass');
+  const overriddenFlags = checks.some(isFlag);
   const { acknowledgement, documentId, memberId, signaturePng } = draft;
   const document = { ...payload.document, id: documentId, checks, overriddenFlags };
 

@@ -7,7 +7,7 @@ import { useExitGuard } from '../../hooks/use-exit-guard';
 import { usePrompt } from '../../hooks/use-prompt';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreDispatch, useStoreSelector } from '../../redux/hooks';
-import { selectDraft, selectIsDraftStored } from '../../redux/selectors';
+import { selectDraft } from '../../redux/selectors';
 import { draftCleared } from '../../redux/slices/enrolment-slice';
 import { CaptureStep } from './capture/CaptureStep';
 import { DocumentTypeStep } from './DocumentTypeStep';
@@ -21,7 +21,6 @@ export function EnrolmentScreen({ navigation }: ScreenProps<'Enrolment'>): React
   const showPrompt = usePrompt();
   const isFocused = useIsFocused();
   const activeDraft = useStoreSelector(selectDraft);
-  const isDraftStored = useStoreSelector(selectIsDraftStored);
 
   // Clearing the draft closes the screen. The last step stays visible while it slides away.
   const [draft, setDraft] = useState(activeDraft);
@@ -29,21 +28,26 @@ export function EnrolmentScreen({ navigation }: ScreenProps<'Enrolment'>): React
     setDraft(activeDraft);
   }
 
-  const liftGuard = useExitGuard(activeDraft !== null && hasDraftContent(activeDraft), async () => {
-    const choice = await showPrompt({
-      title: t(`enrolment.discardTitle.${draft?.kind ?? 'enrol'}`),
-      message: isDraftStored ? t('enrolment.alreadySavedMessage') : t('enrolment.discardMessage'),
-      actions: [
-        { choice: 'discard', label: t('common.discard'), variant: 'destructive' },
-        { choice: 'postpone', label: t('enrolment.finishLater') },
-        { choice: 'stay', label: t('enrolment.keepGoing'), variant: 'link' },
-      ],
-    });
-    if (choice === 'discard') {
-      dispatch(draftCleared());
-    }
-    return choice === 'postpone';
-  });
+  const disableGuard = useExitGuard(
+    activeDraft !== null && hasDraftContent(activeDraft),
+    async () => {
+      const choice = await showPrompt({
+        title: t(`enrolment.discardTitle.${draft?.kind ?? 'enrol'}`),
+        message: draft?.isStored
+          ? t('enrolment.alreadySavedMessage')
+          : t('enrolment.discardMessage'),
+        actions: [
+          { choice: 'discard', label: t('common.discard'), variant: 'destructive' },
+          { choice: 'postpone', label: t('enrolment.finishLater') },
+          { choice: 'stay', label: t('enrolment.keepGoing'), variant: 'link' },
+        ],
+      });
+      if (choice === 'discard') {
+        dispatch(draftCleared());
+      }
+      return choice === 'postpone';
+    },
+  );
 
   useEffect(() => {
     if (!activeDraft && isFocused) {
@@ -52,7 +56,7 @@ export function EnrolmentScreen({ navigation }: ScreenProps<'Enrolment'>): React
   }, [isFocused, navigation, activeDraft]);
 
   function openMember(memberId: string): void {
-    liftGuard();
+    disableGuard();
     navigation.replace('MemberDetail', { memberId });
     dispatch(draftCleared());
   }

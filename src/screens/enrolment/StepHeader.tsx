@@ -17,9 +17,11 @@ import { draftRewound } from '../../redux/slices/enrolment-slice';
 interface StepHeaderProps {
   draft: Draft;
   title: string;
+  /** Set once the draft is submitted, so that its consent cannot serve another scan. */
+  isBackDisabled?: boolean;
 }
 
-export function StepHeader({ draft, title }: StepHeaderProps): ReactElement {
+export function StepHeader({ draft, title, isBackDisabled }: StepHeaderProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const askConfirmation = useConfirmation();
@@ -27,6 +29,7 @@ export function StepHeader({ draft, title }: StepHeaderProps): ReactElement {
   const isFocused = useIsFocused();
   const steps = listDraftSteps(draft);
   const stepIndex = steps.indexOf(draft.step);
+  const canGoBack = stepIndex > 0 && !isBackDisabled;
   const progressLabel = t('enrolment.progress', { step: stepIndex + 1, stepCount: steps.length });
 
   function confirmRescan(): Promise<boolean> {
@@ -43,14 +46,14 @@ export function StepHeader({ draft, title }: StepHeaderProps): ReactElement {
     }
   }
 
-  useBackButton(goToPreviousStep, isFocused && stepIndex > 0);
+  useBackButton(goToPreviousStep, isFocused && canGoBack);
   useAnnouncement(`${title}. ${progressLabel}`);
 
   return (
     <View>
       <HeaderBar
         title={title}
-        onBack={stepIndex > 0 ? goToPreviousStep : undefined}
+        onBack={canGoBack ? goToPreviousStep : undefined}
         action={{ icon: X, label: t('common.close'), onPress: closeFlow }}
       />
       <View accessible role="progressbar" aria-label={progressLabel} style={styles.progress}>

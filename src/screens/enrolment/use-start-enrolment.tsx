@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { type Draft, hasDraftContent } from '../../domain/draft';
+import type { Draft } from '../../domain/draft';
 import { usePrompt } from '../../hooks/use-prompt';
 import { useAppStore } from '../../redux/hooks';
-import { selectAccess, selectDraft } from '../../redux/selectors';
+import { selectAccess, selectResumableDraft } from '../../redux/selectors';
 import { clockRead } from '../../redux/slices/clock-slice';
 import { draftCleared, draftStarted } from '../../redux/slices/enrolment-slice';
 import { DraftSummary } from './DraftSummary';
@@ -20,7 +20,7 @@ export function useStartEnrolment(): (renewedMemberId?: string) => Promise<void>
   function promptForDraft(draft: Draft): Promise<'resume' | 'discard' | undefined> {
     return showPrompt({
       title: t(`enrolment.resumeTitle.${draft.kind}`),
-      message: t('enrolment.resumeMessage'),
+      message: draft.isStored ? t('enrolment.alreadySavedMessage') : t('enrolment.resumeMessage'),
       content: <DraftSummary draft={draft} />,
       actions: [
         { choice: 'resume', label: t('enrolment.resume'), variant: 'primary' },
@@ -48,8 +48,8 @@ export function useStartEnrolment(): (renewedMemberId?: string) => Promise<void>
 
   return async renewedMemberId => {
     dispatch(clockRead(Date.now()));
-    const draft = selectDraft(getState());
-    const choice = draft && hasDraftContent(draft) ? await promptForDraft(draft) : 'discard';
+    const draft = selectResumableDraft(getState());
+    const choice = draft ? await promptForDraft(draft) : 'discard';
     if (choice === 'resume') {
       openDraft();
     } else if (choice === 'discard') {

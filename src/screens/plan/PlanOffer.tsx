@@ -23,18 +23,18 @@ import { usePurchase } from './use-purchase';
 
 interface PlanOfferProps {
   access: Access;
-  hasWaitingDraft: boolean;
+  hasPendingDraft: boolean;
   onActivated(): void;
 }
 
-export function PlanOffer({ access, hasWaitingDraft, onActivated }: PlanOfferProps): ReactElement {
+export function PlanOffer({ access, hasPendingDraft, onActivated }: PlanOfferProps): ReactElement {
   const { t } = useTranslation();
   const { data: products, error: storeError, isFetching, refetch } = useGetProductsQuery();
   const [productId, setProductId] = useState<ProductId>('starter_yearly');
   const [purchaseProduct, isPurchasing] = usePurchase(onActivated);
   const product = products?.find(({ id }) => id === productId);
   const limitTitle = describeAccessLimit(t, access);
-  const limitMessage = hasWaitingDraft ? t('plan.draftWaiting') : t('plan.subscribeToContinue');
+  const limitMessage = hasPendingDraft ? t('plan.draftWaiting') : t('plan.subscribeToContinue');
   useAnnouncement(storeError && t('plan.storeUnreachable'));
 
   // On a small screen the prices come first, so that they are not hidden below the features.

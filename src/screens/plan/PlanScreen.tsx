@@ -18,10 +18,10 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
   const goBack = useGoBack();
   const access = useStoreSelector(selectAccess);
   const query = useGetEntitlementQuery();
-  const hasWaitingDraft = route.params?.hasWaitingDraft ?? false;
+  const hasPendingDraft = route.params?.hasPendingDraft ?? false;
 
   function returnToDraft(): void {
-    if (hasWaitingDraft) {
+    if (hasPendingDraft) {
       goBack();
     }
   }
@@ -42,7 +42,7 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
   }
   if (access.planState === 'none' || access.planState === 'expired') {
     return (
-      <PlanOffer access={access} hasWaitingDraft={hasWaitingDraft} onActivated={returnToDraft} />
+      <PlanOffer access={access} hasPendingDraft={hasPendingDraft} onActivated={returnToDraft} />
     );
   }
   return <CurrentPlan access={access} onClaimed={returnToDraft} />;

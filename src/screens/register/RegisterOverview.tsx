@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,8 @@ import { TitleBlock } from '../../components/text/TitleBlock';
 import { useBusiness } from '../../hooks/use-business';
 import { useSheet } from '../../hooks/use-sheet';
 import { useStoreSelector } from '../../redux/hooks';
-import { selectAccess, selectIsOffline } from '../../redux/selectors';
+import { selectAccess, selectIsOffline, selectResumableDraft } from '../../redux/selectors';
+import { useStartEnrolment } from '../enrolment/use-start-enrolment';
 
 interface RegisterOverviewProps {
   memberCount: number;
@@ -26,6 +28,8 @@ export function RegisterOverview({ memberCount }: RegisterOverviewProps): ReactE
   const access = useStoreSelector(selectAccess);
   const isOffline = useStoreSelector(selectIsOffline);
   const isSignInCodeSaved = useStoreSelector(state => state.session.isSignInCodeSaved);
+  const hasDraft = useStoreSelector(state => selectResumableDraft(state) !== null);
+  const startEnrolment = useStartEnrolment();
   const subtitle =
     memberCount > 0
       ? t('register.memberCount', { count: memberCount })
@@ -45,6 +49,14 @@ export function RegisterOverview({ memberCount }: RegisterOverviewProps): ReactE
         </Touchable>
       )}
       {access?.planState === 'grace' && <GraceBanner />}
+      {hasDraft && (
+        <Banner
+          tone="warning"
+          icon={Clock}
+          title={t('register.draftReminder')}
+          onPress={() => startEnrolment()}
+        />
+      )}
       {!isSignInCodeSaved && (
         <Banner
           tone="warning"

@@ -5,12 +5,13 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInCodeSheet } from '../../components/business/SignInCodeSheet';
+import { showToast } from '../../components/feedback/toast';
 import { Card } from '../../components/layout/Card';
 import { MenuRow } from '../../components/layout/MenuRow';
 import { Section } from '../../components/layout/Section';
 import { useConfirmation } from '../../hooks/use-confirmation';
 import { useSheet } from '../../hooks/use-sheet';
-import { useWriteFeedback } from '../../hooks/use-write-feedback';
+import { describeApiError } from '../../i18n/describe-api-error';
 import { useReplaceSignInCodeMutation } from '../../redux/api/sign-in-code-api';
 import { SignOutSheet } from './SignOutSheet';
 
@@ -19,8 +20,21 @@ export function AccountSection(): ReactElement {
   const navigation = useNavigation();
   const showSheet = useSheet();
   const askConfirmation = useConfirmation();
-  const reportWrite = useWriteFeedback();
   const [replaceSignInCode, { isLoading: isReplacing }] = useReplaceSignInCodeMutation();
+
+  async function replaceCode(): Promise<void> {
+    const { data, error } = await replaceSignInCode();
+    if (error) {
+      showToast('error', describeApiError(t, error));
+      return;
+    }
+    if (data.isActive) {
+      showToast('success', t('signInCode.replaced'));
+    } else {
+      showToast('warning', t('signInCode.replacementPending'));
+    }
+    await showSheet(close => <SignInCodeSheet onSaved={close} />);
+  }
 
   async function confirmAndReplaceCode(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -29,8 +43,8 @@ export function AccountSection(): ReactElement {
       confirmLabel: t('signInCode.replace'),
       isDestructive: true,
     });
-    if (isConfirmed && (await reportWrite(replaceSignInCode(), t('signInCode.replaced')))) {
-      await showSheet(close => <SignInCodeSheet onSaved={close} />);
+    if (isConfirmed) {
+      await replaceCode();
     }
   }
 

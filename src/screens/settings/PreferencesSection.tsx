@@ -11,6 +11,7 @@ import { Section } from '../../components/layout/Section';
 import { useNotificationPermission } from '../../hooks/use-notification-permission';
 import { useServices } from '../../hooks/use-services';
 import { useSheet } from '../../hooks/use-sheet';
+import { LANGUAGES } from '../../i18n/languages';
 import { useStoreDispatch, useStoreSelector } from '../../redux/hooks';
 import { selectWarnDays } from '../../redux/selectors';
 import { preferencesChanged } from '../../redux/slices/preferences-slice';
@@ -58,7 +59,7 @@ export function PreferencesSection(): ReactElement {
         <PickerRow
           icon={Languages}
           label={t('settings.language')}
-          values={['it', 'en', 'system']}
+          values={[...LANGUAGES, 'system']}
           selectedValue={preferences.language}
           getLabel={language => t(`settings.languages.${language}`)}
           onSelect={language => dispatch(preferencesChanged({ language }))}

@@ -7,7 +7,6 @@ export type ApiErrorCode = ErrorResponse['code'] | 'offline' | 'unexpected';
 /** A plain object, because Redux actions carry it. */
 export interface ApiError {
   code: ApiErrorCode;
-  memberId?: string;
 }
 
 export class MissingCredentialsError extends Error {
@@ -26,6 +25,5 @@ export function parseApiError(error: unknown): ApiError {
   if (!error.response || error.response.status >= 500) {
     return { code: 'offline' };
   }
-  const { data } = error.response;
-  return { code: data?.code ?? 'unexpected', memberId: data?.memberId };
+  return { code: error.response.data?.code ?? 'unexpected' };
 }

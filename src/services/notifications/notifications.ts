@@ -10,7 +10,10 @@ export interface Notifications {
   /** Never prompts. */
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
-  /** Replaces every pending notification. `channelName` appears in Android's settings. */
+  /**
+   * Replaces every pending notification. One whose time has passed is kept if it is still pending,
+   * but never added. `channelName` appears in Android's settings.
+   */
   replaceSchedule(notifications: ScheduledNotification[], channelName: string): Promise<void>;
   /** Removes pending and delivered notifications. */
   cancelAll(): Promise<void>;

@@ -26,6 +26,8 @@ export function NativeSignaturePad({
   const touchGesture = useManualGesture({
     enabled: isLoaded,
     onTouchesDown: () => onStrokeStart(),
+    // A touch that draws nothing is followed by no onEnd.
+    onTouchesUp: () => onStrokeEnd(),
   });
 
   function handleStrokeEnd(): void {

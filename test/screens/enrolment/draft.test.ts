@@ -34,6 +34,15 @@ it('shows its name, time and signature before it resumes', async () => {
   expect(screen.getByLabelText('Signature')).toBeOnTheScreen();
 });
 
+it('is offered on Register after a restart', async () => {
+  await restartApp(await renderCamera());
+
+  await pressButton('Continue where you left off');
+  await pressButton('Resume');
+
+  expect(queryHeading('Front of the card')).toBeOnTheScreen();
+});
+
 it('keeps its corrections across a restart', async () => {
   const services = await renderReview();
   await enterText('Place of birth', 'Monza');

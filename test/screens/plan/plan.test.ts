@@ -201,3 +201,13 @@ it('keeps the plan when the store is unreachable on return to the foreground', a
 
   expect(screen.getByText('0/150')).toBeOnTheScreen();
 });
+
+it('stays online when the server cannot verify a background purchase', async () => {
+  const { billing, server } = await renderSignedInApp();
+  billing.currentEntitlement.mockResolvedValue(PURCHASE);
+  server.setRoute('POST /entitlement/purchase', buildErrorResponse(503, 'service_unavailable'));
+
+  await suspendAndResumeApp();
+
+  expect(screen.queryByText('You’re offline')).toBeNull();
+});

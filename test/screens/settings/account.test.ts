@@ -7,7 +7,7 @@ import { enterText, pressButton } from '../../support/app/interactions';
 import { countStackScreens } from '../../support/app/phone';
 import { getButton, queryButton, queryHeading, queryToast } from '../../support/app/queries';
 import { renderSignedInApp } from '../../support/app/render-app';
-import { buildNetworkFailure } from '../../support/fake-transport';
+import { buildErrorResponse, buildNetworkFailure } from '../../support/fake-transport';
 
 const DELETE_PROMPT = 'Type “Palestra Aurora” to confirm';
 
@@ -42,6 +42,18 @@ describe('replacing the sign-in code', () => {
     await pressButton('Back');
 
     expect(queryButton('Save your sign-in code')).toBeOnTheScreen();
+  });
+
+  it('shows the new code when its first sign-in fails', async () => {
+    const { server } = await answerReplacePrompt('Cancel');
+    server.setRoute('POST /auth/sign-in', buildNetworkFailure());
+
+    await pressButton('Sign-in code');
+    await pressButton('Replace the code');
+    await pressButton('Replace the code');
+
+    expect(screen.getByText(/^WXYZ 6789/)).toBeOnTheScreen();
+    expect(queryToast()).toHaveTextContent(/as soon as you are connected/);
   });
 
   it('keeps the old code after Cancel', async () => {
@@ -110,6 +122,18 @@ describe('deleting the business', () => {
 
     expect(queryToast()).toHaveTextContent(OFFLINE_MESSAGE);
     expect(getButton('Delete everything')).toBeEnabled();
+  });
+
+  it('shows no error when an earlier attempt has already deleted it', async () => {
+    const { server } = await renderSettings();
+    server.setRoute('DELETE /business', buildErrorResponse(401, 'invalid_session'));
+    server.setRoute('POST /auth/refresh', buildErrorResponse(401, 'invalid_session'));
+    server.setRoute('POST /auth/sign-in', buildErrorResponse(401, 'invalid_sign_in_code'));
+
+    await deleteBusiness();
+
+    expect(queryButton('Sign in')).toBeOnTheScreen();
+    expect(queryToast()).toBeNull();
   });
 
   it('lets Sign in create a new account at once', async () => {

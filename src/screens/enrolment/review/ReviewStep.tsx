@@ -12,6 +12,7 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { CheckList } from '../../../components/members/CheckList';
 import { MemberFields } from '../../../components/members/MemberFields';
 import { SPACING } from '../../../constants/layout';
+import { isFlag } from '../../../domain/document';
 import type { Draft, DraftReview } from '../../../domain/draft';
 import { useAnnouncement } from '../../../hooks/use-announcement';
 import { useGoBack } from '../../../hooks/use-go-back';
@@ -37,7 +38,7 @@ export function ReviewStep({ draft, review, onOpenMember }: ReviewStepProps): Re
     review.values,
     review.reading,
   );
-  const flags = checks.filter(check => check.result !== 'pass');
+  const flags = checks.filter(isFlag);
   const hasFlags = flags.length > 0;
   const [areFlagsReviewed, setFlagsReviewed] = useFlagReview(flags);
   const promptForConflict = useConflictPrompt(draft, review.reading, onOpenMember);
@@ -85,7 +86,11 @@ export function ReviewStep({ draft, review, onOpenMember }: ReviewStepProps): Re
 
   return (
     <Screen footer={footer} isFooterRaised={hasFlags}>
-      <StepHeader draft={draft} title={t('review.header')} />
+      <StepHeader
+        draft={draft}
+        title={t('review.header')}
+        isBackDisabled={isSubmitting || draft.isStored}
+      />
       <ScrollContent style={styles.content}>
         {hasFlags ? (
           <Banner

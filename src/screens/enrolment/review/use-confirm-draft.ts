@@ -44,7 +44,7 @@ export function useConfirmDraft(
   async function handleRefusal(error: ApiError, values: MemberFormValues): Promise<boolean> {
     switch (error.code) {
       case 'trial_ended':
-        navigation.navigate('Plan', { hasWaitingDraft: true });
+        navigation.navigate('Plan', { hasPendingDraft: true });
         return true;
       case 'member_cap_reached':
         await showMemberCapPrompt();
