@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { IdCardIllustration } from '../../../components/illustrations/IdCardIllustration';
+import { RADIUS } from '../../../constants/layout';
 import { useMountAnimation } from '../../../hooks/use-mount-animation';
 import { useReducedMotion } from '../../../hooks/use-reduced-motion';
+import { useColors } from '../../../themes/themes';
 
 interface CardFlipProps {
   finalSide: 'front' | 'back';
@@ -13,6 +15,7 @@ const CARD_WIDTH = 200;
 
 /** A card that turns over once and fades out. */
 export function CardFlip({ finalSide }: CardFlipProps): ReactElement | null {
+  const colors = useColors();
   const progress = useMountAnimation(DURATION_MS);
   const isMotionReduced = useReducedMotion();
   if (isMotionReduced) {
@@ -21,7 +24,7 @@ export function CardFlip({ finalSide }: CardFlipProps): ReactElement | null {
 
   const opacity = progress.interpolate({ inputRange: [0, 0.9, 1], outputRange: [1, 1, 0] });
   return (
-    <Animated.View style={{ opacity }}>
+    <Animated.View style={[styles.backdrop, { backgroundColor: colors.backdrop, opacity }]}>
       {(['front', 'back'] as const).map(side => {
         const rotateY = progress.interpolate({
           inputRange: [0.05, 0.6],
@@ -30,10 +33,7 @@ export function CardFlip({ finalSide }: CardFlipProps): ReactElement | null {
         });
         const transform = [{ perspective: 800 }, { rotateY }];
         return (
-          <Animated.View
-            key={side}
-            style={[styles.face, side === 'back' && StyleSheet.absoluteFill, { transform }]}
-          >
+          <Animated.View key={side} style={[styles.face, { transform }]}>
             <IdCardIllustration side={side} width={CARD_WIDTH} />
           </Animated.View>
         );
@@ -43,5 +43,6 @@ export function CardFlip({ finalSide }: CardFlipProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  face: { backfaceVisibility: 'hidden' },
+  backdrop: { alignItems: 'center', borderRadius: RADIUS.card, flex: 1, justifyContent: 'center' },
+  face: { backfaceVisibility: 'hidden', position: 'absolute' },
 });

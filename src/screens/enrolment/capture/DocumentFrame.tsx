@@ -61,7 +61,7 @@ export function DocumentFrame({
         />
       </Svg>
       <View style={[styles.margin, styles.above]}>{above}</View>
-      <View style={[styles.window, { height: frameSize.height }]}>{children}</View>
+      <View style={[styles.window, frameSize]}>{children}</View>
       <View style={styles.margin}>{below}</View>
     </View>
   );
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.xl, pointerEvents: 'none' },
   margin: { alignItems: 'center', flex: 1, paddingHorizontal: SPACING.lg },
   above: { justifyContent: 'flex-end' },
-  window: { alignItems: 'center', justifyContent: 'center' },
+  window: { alignSelf: 'center' },
 });
