@@ -7,6 +7,7 @@ import { runChecks } from '../src/domain/checks';
 import { DOCUMENT_TYPES, type Check, type DocumentFields } from '../src/domain/document';
 import { parseSide } from '../src/domain/document-parser/parse-side';
 import { reconcileSides } from '../src/domain/document-parser/reconcile-sides';
+import { DEFAULT_WARN_DAYS } from '../src/domain/expiry';
 
 const coordinateSchema = number().required();
 
@@ -35,8 +36,6 @@ const documentSchema = object({
 
 type DocumentInput = InferType<typeof documentSchema>;
 
-const WARN_DAYS = 30;
-
 function readDocument({ today, documentType, front, back }: DocumentInput): {
   fields: DocumentFields;
   checks: Check[];
@@ -46,7 +45,7 @@ function readDocument({ today, documentType, front, back }: DocumentInput): {
   const { fields } = reading;
   return {
     fields,
-    checks: runChecks({ fields, guardianName: '', reading, today, warnDays: WARN_DAYS }),
+    checks: runChecks({ fields, guardianName: '', reading, today, warnDays: DEFAULT_WARN_DAYS }),
   };
 }
 

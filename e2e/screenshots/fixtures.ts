@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { test as baseTest, type Route } from '@playwright/test';
-import type { Language } from '../../src/i18n/languages';
+import type { Language } from '../../src/domain/languages';
 import { AppDriver } from '../support/app-driver';
 import { closeApp, writeStoredSlice } from '../support/device';
 import { API_URL, REPOSITORY_ROOT } from '../support/environment';

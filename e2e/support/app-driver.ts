@@ -2,8 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { getCaptureTargets, type SpecimenId, SPECIMENS } from '../../dev/specimens/specimens';
 import type { DocumentType } from '../../src/domain/document';
+import type { Language } from '../../src/domain/languages';
 import { createI18n } from '../../src/i18n/create-i18n';
-import type { Language } from '../../src/i18n/languages';
 import { setControls } from './preview';
 
 /** Operates the app as the operator does, by the labels of its controls. */

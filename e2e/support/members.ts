@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { SpecimenFields } from '../../dev/specimens/specimens';
 import { runChecks } from '../../src/domain/checks';
 import { addDays, type IsoDate } from '../../src/domain/dates';
-import type { DocumentReading, DocumentType } from '../../src/domain/document';
+import { type DocumentReading, type DocumentType, isFlag } from '../../src/domain/document';
 import type { Business, EnrolmentRequest } from '../../src/types/api';
 import { buildTaxCode } from '../../test/support/documents/fields';
 import { TIME_ZONE } from './environment';
@@ -73,7 +73,7 @@ export function buildEnrolmentRequest(
       issueDate,
       expiryDate,
       checks,
-      overriddenFlags: checks.some(check => check.result !== 'pass'),
+      overriddenFlags: checks.some(isFlag),
     },
     consent: {
       noticeVersion: business.privacyNoticeVersion,

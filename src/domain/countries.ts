@@ -2,8 +2,8 @@
 import countries from 'i18n-iso-countries/index';
 import englishLocale from 'i18n-iso-countries/langs/en.json';
 import italianLocale from 'i18n-iso-countries/langs/it.json';
+import type { Language } from './languages';
 
-type Language = 'it' | 'en';
 type CountryNames = Record<string, Record<Language, string> | undefined>;
 
 countries.registerLocale(englishLocale);

@@ -1,4 +1,5 @@
 import { COUNTRY_CODES, getCountryName } from './countries';
+import type { Language } from './languages';
 import { compareText } from './ordering';
 import { foldName, normalizeCode } from './text';
 
@@ -14,7 +15,7 @@ interface Country {
  */
 export function searchCountries(
   query: string,
-  language: 'it' | 'en',
+  language: Language,
   selectedCode: string,
 ): Country[] {
   const foldedQuery = foldName(query);

@@ -1,5 +1,7 @@
 import { countDaysBetween, type IsoDate } from './dates';
 
+export const DEFAULT_WARN_DAYS = 30;
+
 export type ExpiryStatus = 'valid' | 'expiring' | 'expired';
 
 export function getExpiryStatus(

@@ -4,11 +4,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { type ExpiryWarning, planExpiryWarnings } from '../domain/expiry-warnings';
-import { getExpiryDate } from '../domain/member';
 import { useStoreSelector } from '../redux/hooks';
 import {
+  selectExpiryDates,
   selectHasLoadedMembers,
-  selectMembers,
   selectToday,
   selectWarnDays,
 } from '../redux/selectors';
@@ -37,10 +36,7 @@ export function useExpiryNotifications(): void {
   const { notifications } = useServices();
   const { isGranted } = useNotificationPermission();
   const hasLoadedMembers = useStoreSelector(selectHasLoadedMembers);
-  const expiryDates = useStoreSelector(
-    state => selectMembers(state).map(getExpiryDate),
-    shallowEqual,
-  );
+  const expiryDates = useStoreSelector(selectExpiryDates, shallowEqual);
   const today = useStoreSelector(selectToday);
   const warnDays = useStoreSelector(selectWarnDays);
 

@@ -8,20 +8,20 @@ import { useServices } from './use-services';
 /** Records store renewals, and any purchase that did not reach the server. */
 export function usePurchaseSync(): void {
   const { billing } = useServices();
-  const [submitPurchase] = useSyncPurchaseMutation();
+  const [syncPurchase] = useSyncPurchaseMutation();
   const isForeground = useIsForeground();
   const isOffline = useStoreSelector(selectIsOffline);
 
   useEffect(() => {
-    async function syncPurchase(): Promise<void> {
+    async function submitCurrentPurchase(): Promise<void> {
       // An unreachable store leaves the entitlement as it is.
       const purchase = await billing.currentEntitlement().catch(() => null);
       if (purchase) {
-        submitPurchase(purchase);
+        syncPurchase(purchase);
       }
     }
     if (isForeground && !isOffline) {
-      syncPurchase();
+      submitCurrentPurchase();
     }
-  }, [billing, isForeground, isOffline, submitPurchase]);
+  }, [billing, isForeground, isOffline, syncPurchase]);
 }

@@ -1,5 +1,5 @@
 import { createInstance, type i18n } from 'i18next';
-import type { Language } from './languages';
+import type { Language } from '../domain/languages';
 import en from './locales/en.json';
 import it from './locales/it.json';
 

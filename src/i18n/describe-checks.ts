@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { listCheckFields } from '../domain/checks';
 import { formatDate } from '../domain/date-text';
 import { countDaysBetween, type IsoDate, NO_EXPIRY_DATE } from '../domain/dates';
-import type { Check, CheckResult, FieldName } from '../domain/document';
+import { type Check, type CheckResult, type FieldName, isFlag } from '../domain/document';
 import { decodeTaxCodeBirthDate, type TaxCodeProblem } from '../domain/tax-code';
 
 /** Known while a form is open. Stored checks are described without it, as of their own day. */
@@ -123,7 +123,7 @@ export function describeChecks(
     checks.filter(check => check.result === result),
   );
   return sortedChecks.flatMap(check => {
-    if (check.result !== 'pass') {
+    if (isFlag(check)) {
       return [{ check, ...describeFlag(t, check, context) }];
     }
     const title = describePass(t, check);

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { getCountryName } from '../domain/countries';
 import { formatDate, formatInstantDate } from '../domain/date-text';
+import type { Language } from '../domain/languages';
 import type { Member, MemberDocument } from '../types/api';
 import { formatExpiryDate } from './describe-expiry';
-import type { Language } from './languages';
 
 /** A labelled value of the CSV export and of a member's shared data. */
 export interface Column<Source> {

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { formatInstantDate } from '../domain/date-text';
+import type { Language } from '../domain/languages';
 import type { Member, MemberDocument } from '../types/api';
 import { describeChecks, formatCheckSentence } from './describe-checks';
-import type { Language } from './languages';
 import {
   type Column,
   listDocumentColumns,

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { formatTextCell, serializeCsv } from '../domain/csv';
+import type { Language } from '../domain/languages';
 import { getCurrentDocument } from '../domain/member';
 import type { Member } from '../types/api';
-import type { Language } from './languages';
 import {
   type Column,
   listDocumentColumns,

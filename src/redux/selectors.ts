@@ -2,13 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getAccess } from '../domain/access';
 import type { IsoDate } from '../domain/dates';
 import { type Draft, hasDraftContent } from '../domain/draft';
+import { DEFAULT_WARN_DAYS } from '../domain/expiry';
 import { groupByExpiry } from '../domain/expiry-groups';
+import { getExpiryDate } from '../domain/member';
 import { buildSearchIndex } from '../domain/search';
 import type { Business, Member } from '../types/api';
 import { membersAdapter } from './slices/members-slice';
 import type { StoreState } from './store';
-
-const DEFAULT_WARN_DAYS = 30;
 
 export const { selectAll: selectMembers } = membersAdapter.getSelectors(
   (state: StoreState) => state.members,
@@ -67,6 +67,10 @@ export function selectAccountStage(
 export const selectAccess = createSelector(
   [(state: StoreState) => state.business.entitlement, selectToday],
   (entitlement, today) => entitlement && getAccess(entitlement, today),
+);
+
+export const selectExpiryDates = createSelector([selectMembers], members =>
+  members.map(getExpiryDate),
 );
 
 export const selectSearchIndex = createSelector([selectMembers], buildSearchIndex);

@@ -13,6 +13,7 @@ export type MemberDetail = Schemas['MemberDetail'];
 export type MemberDocument = Schemas['Document'];
 export type MemberUpdateRequest = Schemas['PatchedMemberUpdateRequest'];
 export type PrivacyNotice = Schemas['PrivacyNotice'];
+export type PurchaseRequest = Schemas['PurchaseRequest'];
 export type RefreshResult = Schemas['RefreshResult'];
 export type RenewalRequest = Schemas['RenewalRequest'];
 export type SignInCode = Schemas['SignInCode'];

@@ -1,12 +1,12 @@
 import { NO_EXPIRY_DATE } from '../../src/domain/dates';
 import type { Check, CheckCode, CheckResult } from '../../src/domain/document';
+import type { Language } from '../../src/domain/languages';
 import { createI18n } from '../../src/i18n/create-i18n';
 import {
   describeChecks,
   formatCheckSentence,
   type LiveCheckContext,
 } from '../../src/i18n/describe-checks';
-import type { Language } from '../../src/i18n/languages';
 import { DEFAULT_FIELDS } from '../support/documents/fields';
 
 type Case = [code: CheckCode, result: CheckResult, detail: string, en: string, it: string];

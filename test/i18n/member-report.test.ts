@@ -1,5 +1,5 @@
+import type { Language } from '../../src/domain/languages';
 import { createI18n } from '../../src/i18n/create-i18n';
-import type { Language } from '../../src/i18n/languages';
 import { buildMemberReport } from '../../src/i18n/member-report';
 import type { Member } from '../../src/types/api';
 import { buildDocument, buildMember } from '../support/builders';

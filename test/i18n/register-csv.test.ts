@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { NO_EXPIRY_DATE } from '../../src/domain/dates';
+import type { Language } from '../../src/domain/languages';
 import { createI18n } from '../../src/i18n/create-i18n';
-import type { Language } from '../../src/i18n/languages';
 import { buildRegisterCsv } from '../../src/i18n/register-csv';
 import type { Member } from '../../src/types/api';
 import { buildDocument, buildMember } from '../support/builders';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { LanguagePreference } from '../../i18n/languages';
+import type { LanguagePreference } from '../../domain/languages';
 import { draftConfirmed } from './enrolment-slice';
 
 type AppearancePreference = 'dark' | 'light' | 'system';

@@ -24,14 +24,14 @@ export class ApiClient {
   private readonly credentialStore: CredentialStore;
   private pendingRenewal: Promise<string> | null = null;
   // Aborted when the account changes, so that a late response cannot refill a cleared cache.
-  private accountScope = new AbortController();
+  private abortController = new AbortController();
 
   constructor(private readonly services: ApiClientServices) {
     this.credentialStore = new CredentialStore(services.secretStorage);
   }
 
   async sendRequest<Result>(request: ApiRequest): Promise<Result> {
-    const { signal } = this.accountScope;
+    const { signal } = this.abortController;
     const accessToken = await this.getAccessToken();
     try {
       return await this.sendHttpRequest<Result>(request, accessToken, signal);
@@ -93,8 +93,8 @@ export class ApiClient {
   }
 
   private abortPendingRequests(): void {
-    this.accountScope.abort();
-    this.accountScope = new AbortController();
+    this.abortController.abort();
+    this.abortController = new AbortController();
   }
 
   private async getCredentials(): Promise<Credentials> {
@@ -147,7 +147,7 @@ export class ApiClient {
   private async sendHttpRequest<Result>(
     request: ApiRequest,
     accessToken?: string,
-    signal: AbortSignal = this.accountScope.signal,
+    signal: AbortSignal = this.abortController.signal,
   ): Promise<Result> {
     const response = await this.services.apiTransport.httpClient.request<Result>({
       ...request,

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../serial-queue';
 import type { KeyValueStorage } from '../storage/storage';
 
 const STORAGE_KEY = 'credentials';
@@ -16,7 +17,7 @@ export interface Credentials {
 /** Keeps the credentials in secret storage, with a copy in memory for each request to read. */
 export class CredentialStore {
   private cachedCredentials: Credentials | null | undefined;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly enqueueWrite = createSerialQueue();
 
   constructor(private readonly secretStorage: KeyValueStorage) {}
 
@@ -58,11 +59,5 @@ export class CredentialStore {
       this.cachedCredentials = null;
       await this.secretStorage.removeItem(STORAGE_KEY);
     });
-  }
-
-  private enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-    const result = this.lastWrite.then(write, write);
-    this.lastWrite = result;
-    return result;
   }
 }

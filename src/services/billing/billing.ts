@@ -1,4 +1,6 @@
-export type ProductId = 'starter_monthly' | 'starter_yearly';
+import type { PurchaseRequest } from '../../types/api';
+
+export type ProductId = PurchaseRequest['productId'];
 
 export interface Product {
   id: ProductId;
@@ -9,10 +11,7 @@ export interface Product {
 }
 
 /** Proof of a subscription. Only the server decides what it grants. */
-export interface Purchase {
-  productId: ProductId;
-  receipt: string;
-}
+export type Purchase = PurchaseRequest;
 
 /** Every method rejects when the store is unreachable. */
 export interface Billing {

@@ -1,11 +1,12 @@
 import notifee, { AlarmType, AuthorizationStatus, TriggerType } from '@notifee/react-native';
+import { DARK_COLORS } from '../../themes/colors';
+import { createSerialQueue } from '../serial-queue';
 import { observeNotificationPresses } from './native-notification-presses';
 import type { Notifications, ScheduledNotification } from './notifications';
 
 const CHANNEL_ID = 'document-expiry';
 /** A drawable in android/app/src/main/res. */
 const SMALL_ICON_NAME = 'ic_notification';
-const SMALL_ICON_COLOR = '#62C268';
 
 async function hasPermission(): Promise<boolean> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
@@ -32,7 +33,7 @@ async function createTrigger({ id, timestamp, title, body }: ScheduledNotificati
       android: {
         channelId: CHANNEL_ID,
         smallIcon: SMALL_ICON_NAME,
-        color: SMALL_ICON_COLOR,
+        color: DARK_COLORS.primary,
         pressAction: { id: 'default' },
       },
       ios: { sound: 'default' },
@@ -64,13 +65,8 @@ async function replaceSchedule(
 }
 
 export function createNativeNotifications(): Notifications {
-  let lastOperation = Promise.resolve();
-
-  /** Serializes the operations, so a schedule in progress cannot outlive a later `cancelAll`. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  // A schedule in progress must not outlive a later `cancelAll`.
+  const enqueueOperation = createSerialQueue();
 
   return {
     hasPermission,

@@ -1,4 +1,4 @@
-import { resolveLanguage } from '../../src/i18n/languages';
+import { resolveLanguage } from '../../src/domain/languages';
 
 describe('resolveLanguage', () => {
   it('prefers an explicit language to the system languages', () => {
